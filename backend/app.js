@@ -1,0 +1,37 @@
+import cors from 'cors';
+import express from 'express';
+import { browserApp } from './middleware/browserApp.js';
+import { errorHandler, unknownRoute } from './middleware/errorHandler.js';
+import { signInLimiter } from './middleware/rateLimiter.js';
+import { noStore, securityHeaders } from './middleware/securityHeaders.js';
+import auth from './routes/auth.js';
+import documents from './routes/documents.js';
+import health from './routes/health.js';
+import records from './routes/records.js';
+
+/** `context` holds settings, database, mail, files and workers. Handlers read it as `req.context`. */
+export const createApp = (context, extraRouters) => {
+  const { settings } = context;
+  const app = express();
+  app.request.context = context;
+  app.disable('x-powered-by');
+  app.set('trust proxy', settings.trustedProxies);
+
+  app.use(securityHeaders(settings));
+  const { origin } = new URL(settings.appUrl);
+  if (origin !== new URL(settings.publicUrl).origin) {
+    app.use(cors({ origin, exposedHeaders: ['ETag'], maxAge: 600 }));
+  }
+  app.use('/app', browserApp(settings));
+  app.get('/', (_req, res) => res.redirect(settings.appUrl));
+
+  app.use(noStore, express.json({ limit: '200kb' }));
+  app.use('/auth', signInLimiter(context));
+  app.use(records);
+  app.use(documents);
+  app.use(auth);
+  app.use(health, ...extraRouters);
+
+  app.use(unknownRoute, errorHandler);
+  return app;
+};

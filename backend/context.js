@@ -1,0 +1,23 @@
+import { createPool, migrate } from './config/database.js';
+import { createLogger } from './config/logger.js';
+import { createFileStore } from './services/gateways/fileStore.js';
+import { createSmtpMail } from './services/gateways/mail.js';
+import { createWorkers } from './services/gateways/workers.js';
+
+/** Migrates the database and connects everything that the services work with. */
+export const openContext = async (settings, logger = createLogger()) => {
+  await migrate(settings.databaseUrl, logger);
+  return {
+    settings,
+    logger,
+    db: createPool(settings.databaseUrl, logger),
+    files: await createFileStore(settings),
+    mail: createSmtpMail(settings),
+    workers: createWorkers(),
+  };
+};
+
+export const closeContext = async ({ db, workers }) => {
+  await workers.close();
+  await db.end();
+};

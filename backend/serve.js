@@ -1,0 +1,33 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { createApp } from './app.js';
+import { closeContext } from './context.js';
+
+const DRAIN_MS = 25_000;
+
+// A 50 MB upload over a slow link may take long, so only silence ends a request early.
+const REQUEST_LIMIT_MS = 60 * 60_000;
+const SILENCE_LIMIT_MS = 2 * 60_000;
+
+export const listen = async ({ port, host }) => {
+  const server = createServer({ requestTimeout: REQUEST_LIMIT_MS }).setTimeout(SILENCE_LIMIT_MS);
+  await once(server.listen(port, host), 'listening');
+  return server;
+};
+
+/** Answers requests on a listening server. `stop` lets those under way finish first. */
+export const serve = async (server, context, extraRouters = []) => {
+  const app = createApp(context, extraRouters);
+  server.on('request', app);
+
+  const stop = async () => {
+    const closed = once(server.close(), 'close');
+    const sweep = setInterval(() => server.closeIdleConnections(), 50);
+    const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+    await closed;
+    clearInterval(sweep);
+    clearTimeout(deadline);
+    await closeContext(context);
+  };
+  return { app, stop };
+};

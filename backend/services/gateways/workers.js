@@ -1,0 +1,22 @@
+import { availableParallelism } from 'node:os';
+import { Piscina } from 'piscina';
+
+// Workers yield to the request thread, so that reads stay quick while they are busy.
+const createPool = () =>
+  new Piscina({
+    minThreads: 0,
+    maxThreads: Math.max(2, availableParallelism() - 1),
+    idleTimeout: 60_000,
+    niceIncrement: 15,
+  });
+
+/** Two pools, so that a long document never holds up a sign-in. */
+export const createWorkers = () => {
+  const passwords = createPool();
+  const documents = createPool();
+  return {
+    passwords,
+    documents,
+    close: () => Promise.all([passwords.destroy(), documents.destroy()]),
+  };
+};

@@ -1,0 +1,69 @@
+import { invalid, notFound, Refusal } from '../../../domain/refusal.js';
+import { checkLedger, voidSchema } from '../../../domain/shares/ledger.js';
+import { parse } from '../../../domain/validation.js';
+import { firstRow } from '../../config/database.js';
+import {
+  insertRecords,
+  requireVersion,
+  selectRecord,
+  selectRecords,
+  updateRow,
+} from './recordRows.js';
+import { lockRecord, prepareRecord } from './recordService.js';
+
+/** A class's entries. `baseVersion` is the class's, which every entry and every voiding raises. */
+const openLedger = async (tx, actor, { shareClassId, entityId }, baseVersion) => {
+  const shareClass = await selectRecord(tx, actor, 'shareClasses', shareClassId);
+  if (shareClass?.entityId !== entityId) throw notFound();
+  if (shareClass.deleted) throw invalid({ shareClassId: 'This share class was deleted' });
+  const ofClass = 'r.share_class_id = $2';
+  const entries = await selectRecords(tx, actor, 'shareTransactions', ofClass, [shareClassId]);
+  requireVersion({ ...shareClass, entries }, baseVersion);
+  return entries;
+};
+
+/** Raises the class's version, and returns the stored entry with that as its `classVersion`. */
+const closeLedger = async (tx, actor, { id, shareClassId }) => {
+  const { version } = await firstRow(
+    tx.db,
+    `UPDATE share_classes SET version = version + 1, updated_at = now(), updated_by_name = $2
+     WHERE id = $1 RETURNING version`,
+    [shareClassId, actor.name],
+  );
+  return { ...(await selectRecord(tx, actor, 'shareTransactions', id)), classVersion: version };
+};
+
+const checkHolders = async (tx, actor, entry) => {
+  for (const field of ['fromHolderId', 'toHolderId'].filter((name) => entry[name])) {
+    const holder = await selectRecord(tx, actor, 'holders', entry[field]);
+    if (holder?.clientId !== entry.clientId || holder.deleted) {
+      throw invalid({ [field]: 'Choose one of this client’s holders' });
+    }
+  }
+};
+
+export const recordEntry = async (tx, actor, input, baseVersion) => {
+  const entry = await prepareRecord(tx, actor, 'shareTransactions', input);
+  const ledger = await openLedger(tx, actor, entry, baseVersion);
+  await checkHolders(tx, actor, entry);
+  checkLedger([...ledger, entry]);
+
+  const { sequence } = await firstRow(
+    tx.db,
+    'SELECT coalesce(max(sequence), 0) + 1 AS sequence FROM share_transactions WHERE entity_id = $1',
+    [entry.entityId],
+  );
+  await insertRecords(tx, actor, 'shareTransactions', [{ ...entry, sequence }]);
+  return closeLedger(tx, actor, entry);
+};
+
+export const voidEntry = async (tx, actor, { id, baseVersion }, input) => {
+  const entry = await lockRecord(tx, actor, 'shareTransactions', id);
+  const { reason } = parse(voidSchema, input);
+  const ledger = await openLedger(tx, actor, entry, baseVersion);
+  if (entry.voidReason) throw new Refusal('already_void', 'This entry is already void');
+  checkLedger(ledger.filter((other) => other.id !== id));
+
+  await updateRow(tx, actor, 'shareTransactions', entry, 'void', { voidReason: reason });
+  return closeLedger(tx, actor, entry);
+};
