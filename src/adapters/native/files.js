@@ -1,0 +1,63 @@
+import {
+  copyFile,
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  moveFile,
+  readDir,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+
+const ROOT = `${DocumentDirectoryPath}/muniment`;
+
+// iOS only. On Android the app's configuration turns backups off.
+const PRIVATE = {
+  NSURLIsExcludedFromBackupKey: true,
+  NSFileProtectionKey: 'NSFileProtectionCompleteUnlessOpen',
+};
+
+export const absolutePath = (path) => `${ROOT}/${path}`;
+
+export const prepareFolder = async (folder) => {
+  await mkdir(absolutePath(folder), PRIVATE);
+  return absolutePath(folder);
+};
+
+const remove = async (path) => {
+  if (await exists(absolutePath(path))) await unlink(absolutePath(path));
+};
+
+/** The absolute path, with its folder made and nothing in the way: iOS will not overwrite. */
+export const preparePath = async (path) => {
+  await prepareFolder(path.slice(0, path.lastIndexOf('/')));
+  await remove(path);
+  return absolutePath(path);
+};
+
+export const fileUri = (path) =>
+  `file://${absolutePath(path).split('/').map(encodeURIComponent).join('/')}`;
+
+/** Takes a file that another library left in the system's cache into a folder that we wipe. */
+export const moveIn = async (uri, path) => {
+  await moveFile(decodeURIComponent(uri), await preparePath(path));
+  return path;
+};
+
+export const files = {
+  copyIn: async (source, path) => copyFile(absolutePath(source), await preparePath(path)),
+
+  move: async (from, to) => moveFile(absolutePath(from), await preparePath(to)),
+
+  exists: (path) => exists(absolutePath(path)),
+
+  list: async (folder) => {
+    const entries = await readDir(await prepareFolder(folder));
+    return entries.map(({ name, size }) => ({ path: `${folder}/${name}`, sizeBytes: size }));
+  },
+
+  remove,
+
+  removeFolder: remove,
+
+  open: async (path) => ({ uri: fileUri(path), release: () => {} }),
+};

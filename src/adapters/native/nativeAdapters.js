@@ -1,0 +1,47 @@
+import { addEventListener, configure } from '@react-native-community/netinfo';
+import { randomUUID } from 'expo-crypto';
+import { AppState, Keyboard } from 'react-native';
+import { SCRATCH_FOLDER } from '../../services/sync/folders.js';
+import { createPicker } from '../picker.js';
+import { createCrashReporter } from './crashes.js';
+import { database } from './database.js';
+import { files, moveIn } from './files.js';
+import PdfView from './PdfView.js';
+import { secrets } from './secrets.js';
+import { sharing } from './sharing.js';
+import { createSingleInstance } from './singleInstance.js';
+import { transport } from './transport.js';
+
+const unsubscriber = (subscription) => () => subscription.remove();
+
+const lifecycle = {
+  onForeground: (listener) =>
+    unsubscriber(AppState.addEventListener('change', (state) => state === 'active' && listener())),
+  // Touches reach the app's root view. Typing does not.
+  onInput: (listener) => unsubscriber(Keyboard.addListener('keyboardDidHide', () => listener())),
+};
+
+const createNetwork = (serverUrl) => {
+  // Left alone, NetInfo asks Google whether there is a network.
+  configure({
+    reachabilityUrl: `${serverUrl}/health`,
+    reachabilityTest: async ({ status }) => status === 200,
+  });
+  return { subscribe: (listener) => addEventListener(({ isConnected }) => listener(isConnected)) };
+};
+
+export const createNativeAdapters = (serverUrl) => ({
+  database,
+  secrets,
+  files,
+  transport,
+  instances: createSingleInstance(),
+  network: createNetwork(serverUrl),
+  lifecycle,
+  sharing,
+  PdfView,
+  picker: createPicker(({ uri }) => moveIn(uri, `${SCRATCH_FOLDER}/${randomUUID()}`)),
+  crashes: createCrashReporter(),
+  newId: randomUUID,
+  now: () => Date.now(),
+});
