@@ -1,0 +1,24 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { colors, type } from '../../styles/theme.js';
+
+/** `variant` names a size in the theme's `type`. `level` makes it a heading for screen readers. */
+const Text = ({ variant = 'body', secondary, color, figures, level, style, ...props }) => (
+  <NativeText
+    role={level && 'heading'}
+    aria-level={level}
+    style={[
+      styles[variant],
+      { color: color ?? (secondary ? colors.textSecondary : colors.text) },
+      figures && styles.figures,
+      style,
+    ]}
+    {...props}
+  />
+);
+
+const styles = StyleSheet.create({
+  ...type,
+  figures: { fontVariant: ['tabular-nums'], textAlign: 'right' },
+});
+
+export default Text;

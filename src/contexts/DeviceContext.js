@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+const DeviceContext = createContext(null);
+
+export default DeviceContext;

@@ -1,0 +1,31 @@
+import { createInstance } from 'i18next';
+import account from './en/account.json';
+import common from './en/common.json';
+import documents from './en/documents.json';
+import records from './en/records.json';
+import shares from './en/shares.json';
+import sync from './en/sync.json';
+
+const english = {
+  account,
+  common,
+  documents,
+  records,
+  shares,
+  sync,
+  changes: { ...records.changes },
+};
+
+const i18n = createInstance({
+  lng: 'en',
+  resources: { en: { translation: english, rules: {} } },
+  // React never reads text as markup.
+  interpolation: { escapeValue: false },
+  initAsync: false,
+});
+
+i18n.init();
+
+export const t = (...args) => i18n.t(...args);
+
+export default i18n;

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Badge from '../../components/basics/Badge.js';
+import Text from '../../components/basics/Text.js';
+import RecordMenu from '../../components/modals/RecordMenu.js';
+import UnsyncedBadge from '../../components/sync/UnsyncedBadge.js';
+import { useGoBack } from '../../hooks/useGoBack.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { entityKindText, fieldText } from '../../locales/fieldText.js';
+import { formatDate, joinFacts } from '../../locales/format.js';
+import common from '../../styles/common.js';
+import { space } from '../../styles/theme.js';
+import EntityModal from '../entities/EntityModal.js';
+
+const MinuteBookHeading = ({ entity, canEdit }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isPhone, isWide } = useLayout();
+  const goBack = useGoBack(['Entities', { clientId: entity.clientId }]);
+  const { legalName, status, incorporatedOn } = entity;
+
+  return (
+    <View style={[common.row, styles.heading]}>
+      <View style={common.fill}>
+        <View style={[common.wrappingRow, styles.titleLine]}>
+          <Text variant={isPhone ? 'title' : 'display'} level={2} style={common.shrink}>
+            {legalName}
+          </Text>
+          {status !== 'active' && <Badge label={fieldText('entities', 'status', status)} />}
+          <UnsyncedBadge record={entity} />
+        </View>
+        <Text secondary>
+          {joinFacts(
+            entityKindText(entity),
+            incorporatedOn &&
+              t('records.entities.since', {
+                date: formatDate(incorporatedOn),
+                context: entity.type,
+              }),
+          )}
+        </Text>
+      </View>
+      <RecordMenu
+        collection="entities"
+        record={entity}
+        editor={EntityModal}
+        canEdit={canEdit}
+        variant="secondary"
+        onDeleted={isWide ? () => navigation.replaceParams({ clientId: entity.clientId }) : goBack}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: space.lg, paddingBottom: space.md },
+  titleLine: { rowGap: 0 },
+});
+
+export default MinuteBookHeading;
