@@ -71,7 +71,7 @@ export const fillMinuteBook = async (tx, actor, entity, { index, endedOn, annual
   for (const yearsAgo of [2, 1, 0]) {
     const dueOn = addDays(nextDue, -365 * yearsAgo);
     const filedOn = yearsAgo > 0 ? addDays(dueOn, -11) : null;
-    const year = Number(dueOn.slice(0, 4));
+    const year = Number(addDays(dueOn, -11).slice(0, 4));
     if (filedOn)
       await add(
         'resolution',

@@ -36,6 +36,13 @@ export const bylaws = (name) => [
   '# Indemnity',
   '4.1 Indemnity. The company shall indemnify each present and former director and officer against all costs reasonably incurred because of that office, if the person acted honestly and in good faith.',
   '4.2 Insurance. The company may buy insurance for the benefit of anyone whom it may indemnify.',
+  '# Shares and dividends',
+  '5.1 Certificates. Shares are uncertificated unless the board decides otherwise. The securities register is evidence of who holds them.',
+  '5.2 Lien. The company has a lien on the shares of a shareholder for any debt that the shareholder owes to it.',
+  '5.3 Unclaimed dividends. A dividend that is not claimed within six (6) years reverts to the company.',
+  '# Notices',
+  '6.1 Delivery. A notice may be delivered by hand, by courier or by e-mail to the address last shown in the records of the company.',
+  '6.2 Waiver. Anyone entitled to a notice may waive it, before or after the meeting to which it relates.',
 ];
 
 export const annualResolutions = (name, year) => [

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ScreenModalContext from '../../contexts/ScreenModalContext.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { useLayout } from '../../hooks/useLayout.js';
+import { useModal } from '../../hooks/useModal.js';
 import common from '../../styles/common.js';
 import { colors, space } from '../../styles/theme.js';
 import Button from '../basics/Button.js';
@@ -18,6 +20,7 @@ const Screen = ({ title, subtitle, parent, snapshot, actions, children }) => {
   const { t } = useTranslation();
   const { isPhone, gutter } = useLayout();
   const { top, left, right } = useSafeAreaInsets();
+  const [modal, open] = useModal();
   const goBack = useGoBack(parent);
   const sides = { paddingLeft: left, paddingRight: right };
   const badge = <ConnectionBadge copyFrom={snapshot?.offlineCopyFrom} isOwnLine={isPhone} />;
@@ -48,13 +51,14 @@ const Screen = ({ title, subtitle, parent, snapshot, actions, children }) => {
           </View>
           <SlowCallIndicator />
           {!isPhone && badge}
-          {actions}
+          <ScreenModalContext value={open}>{actions}</ScreenModalContext>
         </View>
         {isPhone && badge}
       </View>
       <View role="main" style={[common.fill, sides]}>
-        {children}
+        <ScreenModalContext value={open}>{children}</ScreenModalContext>
       </View>
+      {modal}
     </View>
   );
 };

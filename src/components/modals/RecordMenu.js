@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../hooks/useDevice.js';
-import { useModal } from '../../hooks/useModal.js';
+import { useScreenModal } from '../../hooks/useModal.js';
 import { useToast } from '../../hooks/useToast.js';
 import { deleteRecord, nameOf } from '../../services/records/recordCommands.js';
 import ConfirmModal from './ConfirmModal.js';
@@ -11,7 +11,7 @@ const RecordMenu = ({ collection, record, editor, canEdit, items = [], variant, 
   const { t } = useTranslation();
   const device = useDevice();
   const toast = useToast();
-  const [modal, open] = useModal();
+  const open = useScreenModal();
   const name = nameOf(record);
   const deleteLabel = t('records.delete.title', { noun: t(`records.${collection}.noun`) });
 
@@ -40,15 +40,12 @@ const RecordMenu = ({ collection, record, editor, canEdit, items = [], variant, 
   };
 
   return (
-    <>
-      <MenuButton
-        title={name}
-        label={t('common.actionsFor', { name })}
-        variant={variant}
-        items={canEdit ? [edit, ...items, remove] : items}
-      />
-      {modal}
-    </>
+    <MenuButton
+      title={name}
+      label={t('common.actionsFor', { name })}
+      variant={variant}
+      items={canEdit ? [edit, ...items, remove] : items}
+    />
   );
 };
 

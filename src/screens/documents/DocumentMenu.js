@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import RecordMenu from '../../components/modals/RecordMenu.js';
 import { useDevice } from '../../hooks/useDevice.js';
-import { useModal } from '../../hooks/useModal.js';
+import { useScreenModal } from '../../hooks/useModal.js';
 import { useShareOriginal } from '../../hooks/useShareOriginal.js';
 import { uploadVersion } from '../../services/records/recordCommands.js';
 import DocumentModal from './DocumentModal.js';
@@ -10,7 +10,7 @@ import NewVersionModal from './NewVersionModal.js';
 const DocumentMenu = ({ document, version, canEdit, ...props }) => {
   const { t } = useTranslation();
   const device = useDevice();
-  const [modal, open] = useModal();
+  const open = useScreenModal();
   const [share] = useShareOriginal(document, version);
 
   const onUpload = (file) => uploadVersion(device, document, file);
@@ -24,17 +24,14 @@ const DocumentMenu = ({ document, version, canEdit, ...props }) => {
   ];
 
   return (
-    <>
-      <RecordMenu
-        collection="documents"
-        record={document}
-        editor={DocumentModal}
-        canEdit={canEdit}
-        items={items}
-        {...props}
-      />
-      {modal}
-    </>
+    <RecordMenu
+      collection="documents"
+      record={document}
+      editor={DocumentModal}
+      canEdit={canEdit}
+      items={items}
+      {...props}
+    />
   );
 };
 

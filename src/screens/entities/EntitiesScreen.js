@@ -43,26 +43,23 @@ const EntitiesScreen = ({ route, navigation }) => {
       onPress: () => open(EntityModal, { scope: { clientId }, onCreated: openEntity }),
     };
 
-  const renderContent = () => {
-    const book = entityId && <MinuteBook key={entityId} />;
-    if (book && !(isWide && entities)) return book;
+  const renderList = () => {
     if (!entities) return <Unavailable {...structure} />;
     if (entities.length === 0) {
       return <EmptyState icon="domain" message={t('records.entities.empty')} action={create} />;
     }
-    const list = (
-      <EntityList structure={structure.data} selectedId={entityId} onOpen={openEntity} />
-    );
-    if (!isWide) return list;
-    return (
-      <View style={styles.split}>
-        <View style={styles.listPane}>{list}</View>
-        <View style={common.fill}>
-          {book || <EmptyState icon="book-open-outline" message={t('records.entities.choose')} />}
-        </View>
-      </View>
-    );
+    return <EntityList structure={structure.data} selectedId={entityId} onOpen={openEntity} />;
   };
+
+  const renderBook = () =>
+    entityId ? (
+      <MinuteBook key={entityId} />
+    ) : (
+      <EmptyState icon="book-open-outline" message={t('records.entities.choose')} />
+    );
+
+  // Each pane keeps its place in the tree, so that turning the tablet loses no open form.
+  const isSplit = isWide && Boolean(entityId || entities?.length);
 
   return (
     <Screen
@@ -77,7 +74,12 @@ const EntitiesScreen = ({ route, navigation }) => {
         create && (isWide || !entityId) && <Button {...create} iconOnly="phone" variant="header" />
       }
     >
-      {renderContent()}
+      <View style={styles.split}>
+        {(isSplit || !entityId) && (
+          <View style={isSplit ? styles.listPane : common.fill}>{renderList()}</View>
+        )}
+        {(isSplit || entityId) && <View style={common.fill}>{renderBook()}</View>}
+      </View>
       {modal}
     </Screen>
   );

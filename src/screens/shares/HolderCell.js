@@ -6,7 +6,7 @@ import Text from '../../components/basics/Text.js';
 import Touchable from '../../components/basics/Touchable.js';
 import UnsyncedBadge from '../../components/sync/UnsyncedBadge.js';
 import { useCachedSnapshot } from '../../hooks/useSnapshot.js';
-import { useModal } from '../../hooks/useModal.js';
+import { useScreenModal } from '../../hooks/useModal.js';
 import common from '../../styles/common.js';
 import { size, space } from '../../styles/theme.js';
 import HolderModal from './HolderModal.js';
@@ -15,7 +15,7 @@ import HolderModal from './HolderModal.js';
 const HolderCell = ({ holder = {}, unsynced, canEdit }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [modal, open] = useModal();
+  const open = useScreenModal();
   const { clientId, holderEntityId: entityId } = holder;
   const isInGroup = useCachedSnapshot('structure', clientId)?.entities.some(
     ({ id }) => id === entityId,
@@ -27,18 +27,15 @@ const HolderCell = ({ holder = {}, unsynced, canEdit }) => {
   const Cell = onPress ? Touchable : View;
 
   return (
-    <>
-      <Cell style={[common.row, styles.cell]} onPress={onPress || undefined}>
-        <Icon name={holder.holderType === 'entity' ? 'domain' : 'account-outline'} size={18} />
-        <View style={[common.wrappingRow, common.fill, styles.words]}>
-          <Text variant={isInGroup ? 'label' : 'body'} style={common.shrink}>
-            {holder.holderName ?? t('common.loading')}
-          </Text>
-          <UnsyncedBadge record={{ unsynced: unsynced ?? holder.unsynced }} />
-        </View>
-      </Cell>
-      {modal}
-    </>
+    <Cell style={[common.row, styles.cell]} onPress={onPress || undefined}>
+      <Icon name={holder.holderType === 'entity' ? 'domain' : 'account-outline'} size={18} />
+      <View style={[common.wrappingRow, common.fill, styles.words]}>
+        <Text variant={isInGroup ? 'label' : 'body'} style={common.shrink}>
+          {holder.holderName ?? t('common.loading')}
+        </Text>
+        <UnsyncedBadge record={{ unsynced: unsynced ?? holder.unsynced }} />
+      </View>
+    </Cell>
   );
 };
 

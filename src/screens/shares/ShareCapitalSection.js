@@ -36,8 +36,8 @@ const ShareCapitalSection = ({ book, scope, canEdit, date, capTable, asOfButton 
 
   const actions = canEdit && (
     <>
-      {hasEntries && <Button {...entry('transfer', 'swap-horizontal')} />}
-      <Button {...entry('issue', 'plus')} variant="primary" />
+      {hasEntries && <Button {...entry('transfer', 'swap-horizontal')} iconOnly="phone" />}
+      <Button {...entry('issue', 'plus')} iconOnly="phone" variant="primary" />
       <MenuButton
         title={t('records.sections.share-capital')}
         label={t('shares.moreActions')}

@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+const ScreenModalContext = createContext(null);
+
+export default ScreenModalContext;
