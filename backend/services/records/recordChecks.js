@@ -2,6 +2,7 @@ import { todayIn } from '../../../domain/dates.js';
 import { checkDeletion } from '../../../domain/records/deletion.js';
 import { invalid, notFound } from '../../../domain/refusal.js';
 import { allRows } from '../../config/database.js';
+import { hasOpenTasks } from '../workflows/stepRows.js';
 import { requireClient } from './accessService.js';
 import { selectRecord, selectRecords } from './recordRows.js';
 
@@ -49,7 +50,11 @@ const RELATED_RECORDS = {
     const holders = await holdersOfEntity(tx, id);
     const holderIds = holders.map((holder) => holder.id);
     const condition = `${NAMES_HOLDERS} AND ${IN_LIVE_ENTITY}`;
-    return { holders, shareTransactions: await entriesWhere(tx, actor, condition, holderIds) };
+    return {
+      holders,
+      shareTransactions: await entriesWhere(tx, actor, condition, holderIds),
+      hasOpenTasks: await hasOpenTasks(tx, { entityId: id }),
+    };
   },
   holders: async (tx, actor, { id }) => ({
     shareTransactions: await entriesWhere(tx, actor, NAMES_HOLDERS, [id]),
@@ -57,9 +62,12 @@ const RELATED_RECORDS = {
   shareClasses: async (tx, actor, { id }) => ({
     shareTransactions: await entriesWhere(tx, actor, 'r.share_class_id = $2', id),
   }),
-  documents: async (tx, actor, { entityId }) => {
+  documents: async (tx, actor, { id, entityId }) => {
     const condition = 'r.entity_id = $2 AND r.deleted_at IS NULL';
-    return { filings: await selectRecords(tx, actor, 'filings', condition, [entityId]) };
+    return {
+      filings: await selectRecords(tx, actor, 'filings', condition, [entityId]),
+      hasOpenTasks: await hasOpenTasks(tx, { documentId: id }),
+    };
   },
 };
 
