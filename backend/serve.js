@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { closeContext } from './context.js';
+import { startProcessingFiles } from './services/documents/processingService.js';
 
 const DRAIN_MS = 25_000;
 
@@ -15,10 +16,11 @@ export const listen = async ({ port, host }) => {
   return server;
 };
 
-/** Answers requests on a listening server. `stop` lets those under way finish first. */
+/** Answers requests on a listening server, and runs jobs. `stop` lets requests finish first. */
 export const serve = async (server, context, extraRouters = []) => {
   const app = createApp(context, extraRouters);
   server.on('request', app);
+  await startProcessingFiles(context);
 
   const stop = async () => {
     const closed = once(server.close(), 'close');

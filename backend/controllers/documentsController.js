@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isOfficeFile, noPreview } from '../../domain/uploads.js';
+import { extensionOf, noPreview, withoutExtension } from '../../domain/uploads.js';
 import { countInText, parse } from '../../domain/validation.js';
 import {
   addDocumentVersion,
@@ -7,6 +7,7 @@ import {
   fileVersionOf,
   readDocument,
 } from '../services/documents/documentService.js';
+import { previewOf } from '../services/documents/fileService.js';
 import { sendStoredFile, write } from './replies.js';
 
 const newVersionSchema = z.object({ baseVersion: countInText, restore: z.stringbool().optional() });
@@ -29,7 +30,10 @@ const requestedFile = async ({ context, actor, params, query }) =>
 export const original = async (req, res) => sendStoredFile(req, res, await requestedFile(req));
 
 export const preview = async (req, res) => {
-  const file = await requestedFile(req);
-  if (isOfficeFile(file.mimeType)) throw noPreview();
-  sendStoredFile(req, res, file);
+  const version = await requestedFile(req);
+  const { status, ...file } = await previewOf(req.context, version.fileKey);
+  if (status === 'unavailable') throw noPreview();
+  if (status === 'pending') return res.status(202).json({ status });
+  const fileName = `${withoutExtension(version.fileName)}.${extensionOf(file.mimeType)}`;
+  return sendStoredFile(req, res, { ...file, fileName });
 };

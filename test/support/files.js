@@ -1,6 +1,9 @@
-import { strToU8, zipSync } from 'fflate';
+import { spawnSync } from 'node:child_process';
+import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { PAGE_BREAK, typeset } from '../../dev/sample/typeset.js';
+
+export { makeDocx, makeXlsx, makeZip } from '../../dev/sample/officeFiles.js';
 
 /** A PDF with one page for each text. */
 export const makePdf = (...pages) =>
@@ -14,8 +17,14 @@ export const makeImage = (format, { width = 400, height = 300 } = {}) =>
     .toFormat(format)
     .toBuffer();
 
-/** A ZIP of text parts by path, which is what Word and Excel files are. */
-export const makeZip = (parts) =>
-  Buffer.from(
-    zipSync(Object.fromEntries(Object.entries(parts).map(([name, text]) => [name, strToU8(text)]))),
-  );
+/** The reason to skip a test that needs LibreOffice, or false. CI never skips one. */
+export const withoutLibreOffice = () =>
+  !process.env.CI && spawnSync('which', ['soffice']).status !== 0 && 'LibreOffice is not on PATH';
+
+/** Resolves once the background job has dealt with the file of a document or version. */
+export const processed = async ({ context }, { fileKey }) => {
+  const query = `SELECT FROM files WHERE key = $1 AND processing <> 'queued'`;
+  const signal = AbortSignal.timeout(120_000);
+  while ((await context.db.query(query, [fileKey])).rowCount === 0)
+    await sleep(25, null, { signal });
+};

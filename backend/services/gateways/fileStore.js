@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename } from 'node:fs/promises';
+import { mkdir, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 const flush = async (target) => {
@@ -24,5 +24,8 @@ export const createFileStore = async ({ filesDir }) => {
     return key;
   };
 
-  return { incomingDir, pathOf, keep };
+  /** Only for a file that no row names. */
+  const discard = (key) => rm(pathOf(key));
+
+  return { incomingDir, pathOf, keep, discard };
 };
