@@ -1,0 +1,3 @@
+for (const opener of document.querySelectorAll('[aria-haspopup="dialog"]')) {
+  opener.addEventListener('click', () => opener.nextElementSibling.showModal());
+}
