@@ -1,0 +1,45 @@
+import { todayIn } from '../dates.js';
+import { forbidden } from '../refusal.js';
+
+// A `room` is always one reader's view of it: it holds their `role`, their `party` and `isOwner`.
+
+export const EVERYONE = 'everyone';
+
+/** "open", "closed" or "expired". A room is open through its expiry day, in its firm's time zone. */
+export const standingOf = ({ status, expiresOn, timeZone }, now) =>
+  status === 'open' && expiresOn && expiresOn < todayIn(timeZone, now) ? 'expired' : status;
+
+export const isOpen = (room, now) => standingOf(room, now) === 'open';
+
+export const maySee = (room, now) => room.isOwner || isOpen(room, now);
+
+/** The firm's own participants belong to no party, and see every party's papers. */
+export const isInFirm = ({ party }) => party === null;
+
+export const mayKeepFiles = (room, now) => isInFirm(room) && isOpen(room, now);
+
+export const mayEdit = ({ role }) => role === 'editor';
+
+export const checkOwner = (room) => {
+  if (!room.isOwner) throw forbidden('Only the room’s owner can do this');
+};
+
+export const checkEditor = (room) => {
+  if (!mayEdit(room)) throw forbidden('Viewers can only view documents');
+};
+
+/** Who sees a new document. Only the owner chooses: anyone else's stays on their own side. */
+export const audienceOfAddition = (room, chosen) => {
+  if (room.isOwner) return chosen;
+  return isInFirm(room) ? [] : [room.party];
+};
+
+/** Which of a document's readers see a new version of it. */
+export const audienceOfVersion = (room, chosen = EVERYONE) => {
+  if (room.isOwner) return chosen;
+  return isInFirm(room) ? EVERYONE : [room.party];
+};
+
+/** "bidder a" is the "Bidder A" that the room already knows. */
+export const spellParty = (known, name) =>
+  known.find((other) => other.toLowerCase() === name.toLowerCase()) ?? name;
