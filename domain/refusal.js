@@ -28,3 +28,8 @@ export const sessionEnded = () =>
 
 export const versionConflict = (current) =>
   new Refusal('version_conflict', 'Someone else changed this record first', { current });
+
+export const entityDeleted = () =>
+  new Refusal('entity_deleted', 'This entity was deleted. An administrator can restore it.');
+
+export const idTaken = () => new Refusal('id_taken', 'A record already has this id');

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { compareDates } from '../dates.js';
-import { invalid } from '../refusal.js';
+import { invalid, Refusal } from '../refusal.js';
 import { requiredText } from '../validation.js';
 
 export const voidSchema = z.object({ reason: requiredText(1000) });
@@ -60,4 +60,9 @@ export const ledgerProblem = (entries) => {
 export const checkLedger = (entries) => {
   const problem = ledgerProblem(entries);
   if (problem) throw problem;
+};
+
+export const checkVoiding = (entries, entry) => {
+  if (entry.voidReason) throw new Refusal('already_void', 'This entry is already void');
+  checkLedger(entries.filter(({ id }) => id !== entry.id));
 };

@@ -1,5 +1,5 @@
-import { invalid, notFound, Refusal } from '../../../domain/refusal.js';
-import { checkLedger, voidSchema } from '../../../domain/shares/ledger.js';
+import { invalid, notFound } from '../../../domain/refusal.js';
+import { checkLedger, checkVoiding, voidSchema } from '../../../domain/shares/ledger.js';
 import { parse } from '../../../domain/validation.js';
 import { firstRow } from '../../config/database.js';
 import {
@@ -61,8 +61,7 @@ export const voidEntry = async (tx, actor, { id, baseVersion }, input) => {
   const entry = await lockRecord(tx, actor, 'shareTransactions', id);
   const { reason } = parse(voidSchema, input);
   const ledger = await openLedger(tx, actor, entry, baseVersion);
-  if (entry.voidReason) throw new Refusal('already_void', 'This entry is already void');
-  checkLedger(ledger.filter((other) => other.id !== id));
+  checkVoiding(ledger, entry);
 
   await updateRow(tx, actor, 'shareTransactions', entry, 'void', { voidReason: reason });
   return closeLedger(tx, actor, entry);

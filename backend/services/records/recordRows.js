@@ -1,4 +1,4 @@
-import { Refusal, versionConflict } from '../../../domain/refusal.js';
+import { idTaken, versionConflict } from '../../../domain/refusal.js';
 import { allRows } from '../../config/database.js';
 import { actsForFirm } from '../accounts/actors.js';
 import { audit } from '../auditService.js';
@@ -39,7 +39,7 @@ export const insertRecords = async (tx, actor, collection, records) => {
      ON CONFLICT (id) DO NOTHING`,
     [JSON.stringify(rows), actor.name],
   );
-  if (rowCount < records.length) throw new Refusal('id_taken', 'A record already has this id');
+  if (rowCount < records.length) throw idTaken();
 
   const events = records.map(({ id: recordId, clientId, ...after }) => ({
     action: 'create',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { todayIn } from '../../../domain/dates.js';
 import { changesTo, newRecord, revisedRecord } from '../../../domain/records/editing.js';
-import { notFound, Refusal } from '../../../domain/refusal.js';
+import { entityDeleted, notFound } from '../../../domain/refusal.js';
 import { firstRow } from '../../config/database.js';
 import { lockClient } from './accessService.js';
 import { checkNotInUse, checkReferences } from './recordChecks.js';
@@ -13,9 +13,6 @@ import {
   updateRow,
 } from './recordRows.js';
 import { TABLES } from './tables.js';
-
-const entityDeleted = () =>
-  new Refusal('entity_deleted', 'This entity was deleted. An administrator can restore it.');
 
 /** Checks edit access, takes the client's lock, and returns the record even if it is deleted. */
 export const lockRecord = async (tx, actor, collection, id) => {

@@ -1,4 +1,4 @@
-import { checkLedger, voidSchema } from '../../../domain/shares/ledger.js';
+import { checkLedger, checkVoiding, voidSchema } from '../../../domain/shares/ledger.js';
 import { parse } from '../../../domain/validation.js';
 import { selectSnapshot } from '../../store/snapshotSelectors.js';
 import { draftChange, draftCreation } from './recordCommands.js';
@@ -31,7 +31,7 @@ export const recordEntry = async (device, shareClass, { newHolder, ...input }) =
 
 export const voidEntry = async (device, shareClass, entry, input) => {
   const payload = parse(voidSchema, input);
-  checkLedger(entriesOf(device, shareClass).filter(({ id }) => id !== entry.id));
+  checkVoiding(entriesOf(device, shareClass), entry);
   const change = draftChange('voidEntry', 'update', 'shareTransactions', entry, payload);
   await device.queue.add([guardedBy(shareClass, change)]);
 };
