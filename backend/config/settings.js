@@ -12,6 +12,7 @@ const ENVIRONMENT = z.object({
   FILES_DIR: z.string('must name the folder that holds documents'),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.firm.example'),
   MAIL_FROM: z.string('must give the sender of mail'),
+  LIBREOFFICE_PATH: z.string().default('soffice'),
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
 });
 
@@ -36,6 +37,7 @@ export const readSettings = (environment) => {
     filesDir: path.resolve(env.FILES_DIR),
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
+    libreOfficePath: env.LIBREOFFICE_PATH,
     trustedProxies: env.TRUSTED_PROXIES,
   };
 };

@@ -8,6 +8,10 @@ import { USER_FIELDS } from './userService.js';
 const LIFETIME_DAYS = 30;
 const ACTIVITY_PRECISION_SECONDS = 60;
 
+/** A condition on `sessions s`. */
+export const SESSION_IS_LIVE = `s.last_active_at > now() - interval '${IDLE_LIMIT_SECONDS} seconds'
+  AND s.created_at > now() - interval '${LIFETIME_DAYS} days'`;
+
 export const startSession = async (tx, actor) => {
   const token = newToken();
   await tx.db.query('INSERT INTO sessions (token_hash, user_id, source) VALUES ($1, $2, $3)', [
@@ -40,9 +44,7 @@ export const prepareSessionRead = (name, columns) => {
     FROM sessions s
     JOIN users u ON u.id = s.user_id AND u.disabled_at IS NULL
     LEFT JOIN firms f ON f.id = u.firm_id
-    WHERE s.token_hash = $1 AND s.source = $2
-      AND s.last_active_at > now() - interval '${IDLE_LIMIT_SECONDS} seconds'
-      AND s.created_at > now() - interval '${LIFETIME_DAYS} days'`;
+    WHERE s.token_hash = $1 AND s.source = $2 AND ${SESSION_IS_LIVE}`;
 
   return async ({ db }, { token, source, idleSeconds }, parameters = []) => {
     const tokenHash = sha256(token);
