@@ -16,6 +16,8 @@ CREATE TABLE desktop_refs (
   collection text NOT NULL,
   ref text NOT NULL CHECK (ref <> ''),
   record_id uuid NOT NULL,
+  -- The fields as the desktop last left them, by which it is kept from undoing an edit unawares.
+  known jsonb NOT NULL DEFAULT '{}',
   PRIMARY KEY (firm_id, collection, ref),
   UNIQUE (record_id, collection)
 );
