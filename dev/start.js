@@ -8,6 +8,9 @@ import { openContext } from '../backend/context.js';
 import { listen, serve } from '../backend/serve.js';
 import { ROOT, spawnExpo } from '../scripts/expo.js';
 import { copyPdfViewer, listOfflineFiles, PUBLIC_DIR } from '../scripts/web-files.js';
+import { sampleApiKey } from './desktop/sampleKey.js';
+import { handOverSampleSteps } from './desktop/sampleSteps.js';
+import { acknowledgeDecisions, connectDesktop } from './desktop/standIn.js';
 import { inboxRoute } from './inboxRoute.js';
 import { codeIn, linkIn, startMailCatcher } from './mailCatcher.js';
 import { databaseUrlFor, ensureDatabase, exitWithAdvice } from './postgres.js';
@@ -59,6 +62,12 @@ if (withBundler) settings.appUrl = `http://localhost:${APP_PORT}/app`;
 const context = await openContext(settings, createLogger({ level: 'warn' }));
 await loadSampleFirm(context);
 const backend = await serve(await listen(settings), context, [inboxRoute(mail.inbox)]);
+
+const apiKey = await sampleApiKey(context, path.join(DATA_DIR, 'api-key'));
+const desktop = connectDesktop(`http://${HOST}:${PORT}`, apiKey);
+const log = (news) => console.log(`Desktop stand-in: ${news}`);
+await handOverSampleSteps(desktop).catch(({ message }) => log(message));
+const stopDesktop = acknowledgeDecisions(desktop, { log });
 const bundler = withBundler && (await startBundler(settings.publicUrl));
 
 console.log(`
@@ -66,6 +75,7 @@ console.log(`
   Portal   ${settings.publicUrl}/admin
   API      ${settings.publicUrl}
   Mail     ${settings.publicUrl}/dev/inbox  (one-time codes are also printed here)
+  API key  ${apiKey}
 `);
 for (const [name, { email, password }] of Object.entries(LOGINS)) {
   console.log(`  ${name.padEnd(12)}${email.padEnd(30)}${password}`);
@@ -76,5 +86,6 @@ await new Promise((resolve) => {
   if (bundler) bundler.once('exit', resolve);
 });
 if (bundler) bundler.kill();
+await stopDesktop();
 await backend.stop();
 await mail.stop();
