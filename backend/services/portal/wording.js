@@ -16,6 +16,8 @@ export const labelOf = (code) =>
     .toLowerCase()
     .replace(/^./, (letter) => letter.toUpperCase());
 
+export const choicesOf = (codes) => codes.map((code) => [code, labelOf(code)]);
+
 const counts = new Intl.NumberFormat('en');
 
 export const formatCount = (count) => counts.format(count);
