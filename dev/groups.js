@@ -56,7 +56,7 @@ const FORMS = [
   ['AU-NSW', 'Unit Trust', 'trust'],
 ];
 
-function createRandom(seed) {
+export function createRandom(seed) {
   let state = Math.imul(seed + 1, 0x9e3779b1);
   const next = () => (state = (Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32;
   const int = (min, max) => min + Math.floor(next() * (max - min + 1));

@@ -73,7 +73,7 @@ const fillLines = (pieces, space, room) => {
 };
 
 /** Wraps into the fewest lines, evened out so that "Ltd." is seldom left alone on the last. */
-const wrap = (text, { size }, room) => {
+export const wrap = (text, { size }, room) => {
   const pieces = piecesOf(text, size, room);
   const space = textWidth(' ', size);
   const lines = fillLines(pieces, space, room);
