@@ -4,6 +4,7 @@ import { inTransaction } from '../config/database.js';
 import { loadSettings } from '../config/settings.js';
 import { closeContext, openContext } from '../context.js';
 import { consoleActor, createFirm } from '../services/accounts/firmService.js';
+import { mailWelcome } from '../services/accounts/memberService.js';
 import { createPasswordLink, INVITATION_DAYS } from '../services/accounts/passwordService.js';
 import { createUser } from '../services/accounts/userService.js';
 
@@ -22,23 +23,36 @@ if (OPTIONS.some((name) => !values[name])) {
 }
 
 const context = await openContext(loadSettings());
-try {
-  // The link is printed, so that the first administrator gets in even before mail works.
-  const link = await inTransaction(context, async (tx) => {
-    const firm = await createFirm(tx, { name: values.name, timeZone: values['time-zone'] });
-    const admin = await createUser(tx, consoleActor(firm), {
-      email: values['admin-email'],
-      displayName: values['admin-name'],
-      role: 'admin',
-    });
-    return createPasswordLink(tx, admin.id);
+
+const create = async (tx) => {
+  const firm = await createFirm(tx, { name: values.name, timeZone: values['time-zone'] });
+  const admin = await createUser(tx, consoleActor(firm), {
+    email: values['admin-email'],
+    displayName: values['admin-name'],
+    role: 'admin',
   });
-  console.log(`Created ${values.name}.`);
-  console.log(`Its administrator sets a password here, within ${INVITATION_DAYS} days:\n${link}`);
+  const link = await createPasswordLink(tx, admin.id);
+  // The link is printed first, so that it is not lost if the mail fails.
+  tx.afterCommit(() => {
+    console.log(`Created ${firm.name}.`);
+    console.log(`Its administrator sets a password here, within ${INVITATION_DAYS} days:\n${link}`);
+    console.log(`They then sign in at ${tx.settings.publicUrl}/admin`);
+  });
+  mailWelcome(tx, admin, link);
+  return admin;
+};
+
+try {
+  const { email } = await inTransaction(context, create);
+  console.log(`The link was also mailed to ${email}.`);
 } catch (error) {
   if (!(error instanceof Refusal)) throw error;
-  console.error(error.message);
-  process.exitCode = 1;
+  if (error.code === 'delivery_failed') {
+    console.error('The link could not be mailed. Check SMTP_URL: sign-in codes need it too.');
+  } else {
+    console.error(error.message);
+    process.exitCode = 1;
+  }
 } finally {
   await closeContext(context);
 }

@@ -16,17 +16,19 @@ export const orShowAgain = (showForm, handle) => async (req, res) => {
   }
 };
 
-/**
- * A controller for a form. `work(tx, req)` runs in one transaction and returns `{to, notice}`.
- * Each page has a CSRF token of its own, so the same body twice is a double click and counts once.
- */
+/** Each page has its own CSRF token, so the same body twice is a double click, and counts once. */
+export const oncePerForm = ({ context, actor, originalUrl, body }, work) => {
+  const request = [originalUrl, body];
+  const key = sha256(JSON.stringify(request)).toString('hex');
+  return writeOnce(context, actor, { key, request }, work);
+};
+
+/** A controller for a form. `work(tx, req)` runs in one transaction and returns `{to, notice}`. */
 export const submit = (showForm, work) =>
   orShowAgain(showForm, async (req, res) => {
-    const request = [req.originalUrl, req.body];
-    const key = sha256(JSON.stringify(request)).toString('hex');
     let outcome;
     try {
-      outcome = await writeOnce(req.context, req.actor, { key, request }, async (tx) => {
+      outcome = await oncePerForm(req, async (tx) => {
         outcome = await work(tx, req);
         return outcome;
       });

@@ -190,10 +190,8 @@ small {
 }
 
 .secret {
-  padding: 12px;
-  border-radius: 8px;
   background: var(--inset);
-  user-select: all;
+  font-family: ui-monospace, monospace;
 }
 
 .empty {

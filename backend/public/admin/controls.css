@@ -24,7 +24,8 @@
   }
 
   &.primary,
-  &[aria-pressed='true'] {
+  &[aria-pressed='true'],
+  &[aria-current='true'] {
     border-color: var(--navy);
     background: var(--navy);
     color: var(--on-navy);
@@ -52,7 +53,7 @@
   display: inline-flex;
   border-radius: 8px;
   background: var(--inset);
-  .button[aria-pressed='false'] {
+  .button:is([aria-pressed='false'], [aria-current='false']) {
     border-color: transparent;
     background: var(--inset);
     color: var(--secondary);
@@ -118,8 +119,27 @@ textarea {
 
 .filters {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(150px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(max(200px, 30%), 1fr));
   gap: 12px;
+}
+
+.chosen {
+  display: flex;
+  min-width: 0;
+  gap: 4px;
+  button {
+    flex: 1;
+    justify-content: space-between;
+    min-width: 0;
+    padding: 0 12px;
+    font-size: 16px;
+    font-weight: 400;
+  }
+
+  span {
+    overflow: hidden;
+    text-overflow: ellipsis;
+  }
 }
 
 .tabs {

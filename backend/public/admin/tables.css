@@ -42,6 +42,15 @@ tbody {
   }
 }
 
+.changes b {
+  color: var(--navy);
+  font-weight: 500;
+}
+
+.person {
+  min-width: 160px;
+}
+
 /* The link covers its whole row. */
 .row-link {
   color: inherit;
@@ -62,7 +71,8 @@ tbody {
 }
 
 @media (width < 720px) {
-  thead {
+  thead,
+  td:empty {
     display: none;
   }
 

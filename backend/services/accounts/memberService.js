@@ -48,18 +48,16 @@ const auditMember = (tx, actor, action, { id }, change) =>
 const withdrawLinks = ({ db }, userId) =>
   db.query('DELETE FROM password_links WHERE user_id = $1', [userId]);
 
-/** Mails a member the link that sets their first password, and returns it. */
-export const sendWelcome = async (tx, { id, email: to, role, firmName }) => {
-  const link = await createPasswordLink(tx, id);
+/** Mails a member the link that sets their first password. */
+export const mailWelcome = (tx, { email: to, role, firmName }, link) => {
   const portalUrl = role === 'admin' && `${tx.settings.publicUrl}/admin`;
   const mail = welcomeMail({ firmName, link, days: INVITATION_DAYS, portalUrl });
   tx.afterCommit(() => tx.mail.send({ to, ...mail }));
-  return link;
 };
 
 export const inviteMember = async (tx, actor, input) => {
   const user = await createUser(tx, actor, parse(invitationSchema, input));
-  await sendWelcome(tx, user);
+  mailWelcome(tx, user, await createPasswordLink(tx, user.id));
   return requireMember(tx, actor, user.id);
 };
 
@@ -69,7 +67,7 @@ export const inviteAgain = async (tx, actor, userId) => {
     throw new Refusal('wrong_state', `${member.displayName} is not waiting for an invitation`);
   }
   await withdrawLinks(tx, userId);
-  await sendWelcome(tx, member);
+  mailWelcome(tx, member, await createPasswordLink(tx, userId));
   await auditMember(tx, actor, 'invite', member);
   return member;
 };

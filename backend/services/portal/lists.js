@@ -11,7 +11,8 @@ const patternsFor = (search) =>
 
 /** Whether these columns hold every word of the search, in any case and with any accents. */
 export const matchesSearch = (...columns) =>
-  `unaccent(concat_ws(' ', ${columns})) ILIKE ALL (ARRAY(SELECT unaccent(unnest($2::text[]))))`;
+  `($2::text[] IS NULL
+    OR unaccent(concat_ws(' ', ${columns})) ILIKE ALL (ARRAY(SELECT unaccent(unnest($2)))))`;
 
 export const alphabetical = (column) => `lower(unaccent(${column}))`;
 
@@ -24,7 +25,7 @@ export const readList = async ({ db }, actor, query, select, values = []) => {
   const rows = await allRows(
     db,
     `${select} LIMIT ${ROWS_PER_PAGE + 1} OFFSET ${(page - 1) * ROWS_PER_PAGE}`,
-    [actor.firmId, patternsFor(q), ...values],
+    [actor.firmId, q ? patternsFor(q) : null, ...values],
   );
   return {
     items: rows.slice(0, ROWS_PER_PAGE),

@@ -6,6 +6,17 @@ const LABELS = new Map([
   ['external', 'Data room participant'],
   ['bylaws', 'By-laws'],
   ['LLC', 'LLC'],
+  ['portal', 'Admin portal'],
+  ['displayName', 'Name'],
+  ['personName', 'Name'],
+  ['email', 'E-mail'],
+  ['contactEmail', 'Contact e-mail'],
+  ['level', 'Access'],
+  ['docDate', 'Document date'],
+  ['startOn', 'Start date'],
+  ['endOn', 'End date'],
+  ['ref', 'Desktop reference'],
+  ['externalRef', 'Desktop reference'],
 ]);
 
 /** "changes_requested" and "legalName" become "Changes requested" and "Legal name". */
@@ -17,6 +28,9 @@ export const labelOf = (code) =>
     .replace(/^./, (letter) => letter.toUpperCase());
 
 export const choicesOf = (codes) => codes.map((code) => [code, labelOf(code)]);
+
+/** Joins what there is of a line's parts: "Officer · Alder Inc." */
+export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
 
 const counts = new Intl.NumberFormat('en');
 

@@ -1,0 +1,134 @@
+import { isCalendarDate } from '../../../domain/dates.js';
+import { jurisdictionName } from '../../../domain/records/jurisdictions.js';
+import { isId } from '../../../domain/validation.js';
+import { readNames } from './recordNames.js';
+import { formatCount, formatDate, formatMonthDay, labelOf, timeZoneName } from './wording.js';
+
+export const AUDITED_COLLECTIONS = {
+  users: 'Member',
+  access: 'Client access',
+  clients: 'Client',
+  entities: 'Entity',
+  officers: 'Director or officer',
+  holders: 'Holder',
+  shareClasses: 'Share class',
+  shareTransactions: 'Share ledger entry',
+  filings: 'Filing',
+  documents: 'Document',
+  workflowSteps: 'Review or approval',
+  workflows: 'Workflow',
+  rooms: 'Data room',
+  roomMembers: 'Room participant',
+  roomDocuments: 'Room document',
+  apiKeys: 'Desktop API key',
+  firms: 'Firm',
+  auditEvents: 'Audit trail',
+};
+
+export const AUDITED_ACTIONS = {
+  acknowledge: 'Acknowledged',
+  add: 'Added to a room',
+  update: 'Changed',
+  comment: 'Commented',
+  complete: 'Completed on desktop',
+  create: 'Created',
+  decide: 'Decided',
+  delete: 'Deleted',
+  download: 'Downloaded',
+  edit: 'Edited in a room',
+  end_sessions: 'Ended sessions',
+  export: 'Exported',
+  import: 'Imported',
+  invite: 'Invited',
+  join: 'Joined a room',
+  link: 'Linked to desktop',
+  open: 'Opened',
+  remove: 'Removed from a room',
+  restore: 'Restored',
+  revoke: 'Revoked',
+  set_password: 'Set a password',
+  sign_in: 'Signed in',
+  sign_out: 'Signed out',
+  view: 'Viewed',
+  void: 'Voided',
+  withdraw: 'Withdrew',
+};
+
+const REFERENCES = {
+  assigneeId: 'users',
+  ownerId: 'users',
+  userId: 'users',
+  documentId: 'documents',
+  sourceDocumentId: 'documents',
+  holderEntityId: 'entities',
+  fromHolderId: 'holders',
+  toHolderId: 'holders',
+  workflowId: 'workflows',
+  roomId: 'rooms',
+};
+
+const CODED = ['category', 'decision', 'holderType', 'kind', 'level', 'role', 'status', 'type'];
+
+const FORMATS = {
+  ...Object.fromEntries(CODED.map((field) => [field, labelOf])),
+  jurisdiction: jurisdictionName,
+  fiscalYearEnd: formatMonthDay,
+  timeZone: timeZoneName,
+  collection: (collection) => AUDITED_COLLECTIONS[collection] ?? labelOf(collection),
+  action: (action) => AUDITED_ACTIONS[action] ?? labelOf(action),
+};
+
+// Bookkeeping, and times that only repeat the event's own.
+const UNSHOWN = /^(at|sequence|earlierVotes|.+At)$/;
+
+const isBlank = (value) => value == null || value === '';
+
+const subjectOf = ({ collection, recordId }) => ({
+  collection: collection === 'access' ? 'users' : collection,
+  id: recordId,
+});
+
+const referencesIn = (event) => [
+  subjectOf(event),
+  ...[event.before, event.after].flatMap((values) =>
+    Object.entries(values ?? {})
+      .filter(([field, id]) => REFERENCES[field] && id)
+      .map(([field, id]) => ({ collection: REFERENCES[field], id })),
+  ),
+];
+
+const formatValue = (field, value, namingOf) => {
+  if (isBlank(value)) return field === 'audience' ? 'Everyone' : 'None';
+  if (REFERENCES[field]) return namingOf({ collection: REFERENCES[field], id: value })?.name;
+  if (FORMATS[field]) return FORMATS[field](value);
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (typeof value === 'number') return formatCount(value);
+  if (field.endsWith('On') && isCalendarDate(value)) return formatDate(value);
+  return [value].flat().join(', ');
+};
+
+const describeChanges = ({ before, after }, namingOf) =>
+  Object.entries(after ?? {})
+    .filter(([field, value]) => !UNSHOWN.test(field) && (REFERENCES[field] || !isId(value)))
+    .filter(([field, value]) => (before ? before[field] !== value : !isBlank(value)))
+    .map(([field, value]) => ({
+      label: labelOf(field.replace(/Id$/, '')),
+      from: before && formatValue(field, before[field], namingOf),
+      to: formatValue(field, value, namingOf),
+    }));
+
+/** Audit rows in words. A record goes by the name that it has today. */
+export const describeEvents = async (context, events) => {
+  const namingOf = await readNames(context, events.flatMap(referencesIn));
+  return events.map((event) => {
+    const recorded = { ...event.before, ...event.after };
+    return {
+      ...event,
+      name: recorded.title ?? recorded.email,
+      ...namingOf(subjectOf(event)),
+      deed: FORMATS.action(event.action),
+      kind: FORMATS.collection(event.collection),
+      changes: describeChanges(event, namingOf),
+    };
+  });
+};
