@@ -2,11 +2,13 @@ import cors from 'cors';
 import express from 'express';
 import { browserApp } from './middleware/browserApp.js';
 import { errorHandler, unknownRoute } from './middleware/errorHandler.js';
+import { PORTAL_VIEWS, portalErrorPage, portalPages } from './middleware/portalPages.js';
 import { signInLimiter } from './middleware/rateLimiter.js';
 import { noStore, securityHeaders } from './middleware/securityHeaders.js';
 import auth from './routes/auth.js';
 import documents from './routes/documents.js';
 import health from './routes/health.js';
+import portal from './routes/portal.js';
 import records from './routes/records.js';
 
 /** `context` holds settings, database, mail, files and workers. Handlers read it as `req.context`. */
@@ -16,6 +18,7 @@ export const createApp = (context, extraRouters) => {
   app.request.context = context;
   app.disable('x-powered-by');
   app.set('trust proxy', settings.trustedProxies);
+  app.set('view engine', 'ejs').set('views', PORTAL_VIEWS).enable('view cache');
 
   app.use(securityHeaders(settings));
   const { origin } = new URL(settings.appUrl);
@@ -26,12 +29,15 @@ export const createApp = (context, extraRouters) => {
   app.get('/', (_req, res) => res.redirect(settings.appUrl));
 
   app.use(noStore, express.json({ limit: '200kb' }));
-  app.use('/auth', signInLimiter(context));
+  app.use('/admin', portalPages);
+  app.use(['/auth', '/admin/sign-in'], signInLimiter(context));
   app.use(records);
   app.use(documents);
   app.use(auth);
+  app.use(portal);
   app.use(health, ...extraRouters);
 
+  app.use('/admin', unknownRoute, portalErrorPage);
   app.use(unknownRoute, errorHandler);
   return app;
 };

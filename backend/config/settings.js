@@ -13,6 +13,8 @@ const ENVIRONMENT = z.object({
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.firm.example'),
   MAIL_FROM: z.string('must give the sender of mail'),
   LIBREOFFICE_PATH: z.string().default('soffice'),
+  SMS_URL: address(/^https?$/, 'https://sms.firm.example/messages').optional(),
+  SMS_TOKEN: z.string().optional(),
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
 });
 
@@ -38,6 +40,8 @@ export const readSettings = (environment) => {
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM,
     libreOfficePath: env.LIBREOFFICE_PATH,
+    smsUrl: env.SMS_URL,
+    smsToken: env.SMS_TOKEN,
     trustedProxies: env.TRUSTED_PROXIES,
   };
 };
