@@ -6,10 +6,12 @@ import { PORTAL_VIEWS, portalErrorPage, portalPages } from './middleware/portalP
 import { signInLimiter } from './middleware/rateLimiter.js';
 import { noStore, securityHeaders } from './middleware/securityHeaders.js';
 import auth from './routes/auth.js';
+import desktop from './routes/desktop.js';
 import documents from './routes/documents.js';
 import health from './routes/health.js';
 import portal from './routes/portal.js';
 import records from './routes/records.js';
+import tasks from './routes/tasks.js';
 
 /** `context` holds settings, database, mail, files and workers. Handlers read it as `req.context`. */
 export const createApp = (context, extraRouters) => {
@@ -33,6 +35,8 @@ export const createApp = (context, extraRouters) => {
   app.use(['/auth', '/admin/sign-in'], signInLimiter(context));
   app.use(records);
   app.use(documents);
+  app.use(tasks);
+  app.use(desktop);
   app.use(auth);
   app.use(portal);
   app.use(health, ...extraRouters);

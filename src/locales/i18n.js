@@ -5,6 +5,7 @@ import documents from './en/documents.json';
 import records from './en/records.json';
 import shares from './en/shares.json';
 import sync from './en/sync.json';
+import tasks from './en/tasks.json';
 
 const english = {
   account,
@@ -13,7 +14,8 @@ const english = {
   records,
   shares,
   sync,
-  changes: { ...records.changes },
+  tasks,
+  changes: { ...records.changes, ...tasks.changes },
 };
 
 const i18n = createInstance({

@@ -1,10 +1,11 @@
 import clients from './clientsSection.js';
 import settings from './settingsSection.js';
+import tasks from './tasksSection.js';
 
 /**
  * A section is a bottom tab: `{title, icon, roles, routes, selectCount?}`. Its first route is its
  * home, and each is `{name, path, component}`.
  */
-const SECTIONS = [clients, settings];
+const SECTIONS = [clients, tasks, settings];
 
 export const sectionsFor = (role) => SECTIONS.filter(({ roles }) => roles.includes(role));

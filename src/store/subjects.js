@@ -1,5 +1,7 @@
 import { RECORD_CHANGES } from './records/recordChanges.js';
 import { RECORD_SNAPSHOTS } from './records/recordSnapshots.js';
+import { TASK_CHANGES } from './tasks/taskChanges.js';
+import { TASK_SNAPSHOTS } from './tasks/taskSnapshots.js';
 
 /**
  * Everything that the device keeps a copy of. A snapshot's data is an object of record lists.
@@ -14,6 +16,7 @@ import { RECORD_SNAPSHOTS } from './records/recordSnapshots.js';
  */
 export const SNAPSHOT_KINDS = {
   ...RECORD_SNAPSHOTS,
+  ...TASK_SNAPSHOTS,
 };
 
 /**
@@ -24,7 +27,9 @@ export const SNAPSHOT_KINDS = {
  *   confirmed(change, reply)        its effects once the server has answered
  *   version(reply)                  optional: the version that its guarded record now has
  *   permanent                       optional: cannot be discarded, and survives sign-out
+ *   expendable                      optional: holds none of the user's work, so a refusal drops it
  */
 export const CHANGE_TYPES = {
   ...RECORD_CHANGES,
+  ...TASK_CHANGES,
 };

@@ -6,6 +6,7 @@ import { noteCopy, snapshotKey } from '../../store/copies.js';
 import { selectUser } from '../../store/createStore.js';
 import { emptyMinuteBook } from '../../store/records/recordSnapshots.js';
 import { selectSnapshot } from '../../store/snapshotSelectors.js';
+import { selectHasOpenTasks } from '../../store/tasks/taskSelectors.js';
 
 // Each command checks the rules, throws a Refusal if they are broken, and resolves once its change
 // is on disk. A `record` is as the user saw it, so its version is what the change is based on.
@@ -74,7 +75,8 @@ export const checkDeletable = (device, collection, record) => {
   const related = record.entityId
     ? selectSnapshot(state, 'minuteBook', record.entityId)
     : selectSnapshot(state, 'structure', record.clientId);
-  checkDeletion(collection, record, { ...related, today: today(device) });
+  const hasOpenTasks = selectHasOpenTasks(state, record.id);
+  checkDeletion(collection, record, { ...related, hasOpenTasks, today: today(device) });
 };
 
 export const deleteRecord = async (device, collection, record) => {

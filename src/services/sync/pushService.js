@@ -49,6 +49,10 @@ export const createPush = ({ store, storage, session, queue, fileCache, adapters
       if (stored) await fileCache.adopt(change.file.path, stored, commit);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
+      if (CHANGE_TYPES[change.type].expendable) {
+        await queue.discard(change);
+        return;
+      }
       const status = error.code === 'version_conflict' ? 'conflict' : 'refused';
       await commit((state) => settling(state, change, { status, refusal: error.toJSON() }));
       crashes.report(`sync_refused_${error.code}`);
