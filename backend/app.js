@@ -9,6 +9,7 @@ import auth from './routes/auth.js';
 import desktop from './routes/desktop.js';
 import documents from './routes/documents.js';
 import health from './routes/health.js';
+import imports from './routes/import.js';
 import portal from './routes/portal.js';
 import records from './routes/records.js';
 import tasks from './routes/tasks.js';
@@ -39,6 +40,7 @@ export const createApp = (context, extraRouters) => {
   app.use(desktop);
   app.use(auth);
   app.use(portal);
+  app.use(imports);
   app.use(health, ...extraRouters);
 
   app.use('/admin', unknownRoute, portalErrorPage);
