@@ -1,13 +1,30 @@
-import * as documents from '../controllers/documentsController.js';
+import * as inBook from '../controllers/documentsController.js';
+import * as inRoom from '../controllers/rooms/roomDocumentsController.js';
+import { findRoomOfDocument, findRoomOfUpload, refuseViewers } from '../middleware/rooms.js';
 import { requireSession } from '../middleware/session.js';
 import { receiveDocument } from '../middleware/upload.js';
 import { createRouter } from './createRouter.js';
 
 const router = createRouter();
 
-router.post('/documents', requireSession, receiveDocument, documents.create);
-router.post('/documents/:id/versions', requireSession, receiveDocument, documents.addVersion);
-router.get('/documents/:id/file', requireSession, documents.original);
-router.get('/documents/:id/preview', requireSession, documents.preview);
+// A document is in a minute book or in a data room, and each place has a controller of its own.
+const byPlace = (action) => (req, res) => (req.seat ? inRoom : inBook)[action](req, res);
+const onlyInRoom = (req, _res, next) => next(req.seat ? undefined : 'route');
+const locate = [requireSession, findRoomOfDocument];
+const receive = [requireSession, receiveDocument, findRoomOfUpload];
+
+router.post('/documents', receive, refuseViewers, byPlace('create'));
+router.post(
+  '/documents/:id/versions',
+  locate,
+  refuseViewers,
+  receiveDocument,
+  byPlace('addVersion'),
+);
+router.get('/documents/:id/file', locate, byPlace('original'));
+router.get('/documents/:id/preview', locate, byPlace('preview'));
+
+// A minute book's document is read with the other records, whose router comes after this one.
+router.get('/documents/:id', locate, onlyInRoom, inRoom.get);
 
 export default router;

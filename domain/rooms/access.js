@@ -1,5 +1,5 @@
 import { todayIn } from '../dates.js';
-import { forbidden } from '../refusal.js';
+import { forbidden, invalid } from '../refusal.js';
 
 // A `room` is always one reader's view of it: it holds their `role`, their `party` and `isOwner`.
 
@@ -43,3 +43,13 @@ export const audienceOfVersion = (room, chosen = EVERYONE) => {
 /** "bidder a" is the "Bidder A" that the room already knows. */
 export const spellParty = (known, name) =>
   known.find((other) => other.toLowerCase() === name.toLowerCase()) ?? name;
+
+/** Returns the participant whom an invitation repeats, if any. It never moves them to a rival. */
+export const checkInvitation = (members, { email, party }) => {
+  const present = members.find((member) => member.email === email);
+  if (present?.isOwner) throw invalid({ email: 'The owner is already in the room' });
+  if (present?.party && party && spellParty([present.party], party) !== present.party) {
+    throw invalid({ party: 'This person is in another party. Remove them first.' });
+  }
+  return present;
+};

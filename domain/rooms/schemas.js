@@ -48,7 +48,11 @@ export const invitationSchema = z.object({
 
 export const memberChangesSchema = z.object({ role: oneOf(ROOM_ROLES) });
 
-export const additionSchema = z.object({ ...placement, sourceDocumentId: id });
+export const additionSchema = z.object({
+  ...placement,
+  sourceDocumentId: id,
+  title: documentFields.title.optional(),
+});
 
 export const roomUploadSchema = z.object({ ...placement, ...documentFields });
 

@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import { audience } from '../../../domain/rooms/schemas.js';
+import { count, countInText, parse } from '../../../domain/validation.js';
+import { releaseOriginal, releasePreview } from '../../services/rooms/copies/readingService.js';
+import { listDocuments, shownTo } from '../../services/rooms/documents/documentReads.js';
+import {
+  addFromMinuteBook,
+  removeRoomDocument,
+  updateRoomDocument,
+  uploadToRoom,
+} from '../../services/rooms/documents/placementService.js';
+import {
+  shareVersion,
+  updateFromMinuteBook,
+  uploadVersion,
+} from '../../services/rooms/documents/versionService.js';
+import { sendStoredFile } from '../replies.js';
+import { targetOf, writeInRoom } from './writeInRoom.js';
+
+const fileSchema = z.object({ version: countInText.optional() });
+const newVersionSchema = z.object({ baseVersion: countInText, audience: audience.optional() });
+const sharingSchema = z.object({ fileVersion: count, audience });
+
+// A form carries a list as JSON text. Anything else is left for the schema to judge.
+const withAudienceRead = (form) => {
+  try {
+    return { ...form, audience: JSON.parse(form.audience) };
+  } catch {
+    return form;
+  }
+};
+
+export const list = async ({ context, seat }, res) =>
+  res.json({ items: await listDocuments(context, seat), next: null });
+
+export const get = ({ seat, document }, res) => res.json(shownTo(seat, document));
+
+export const add = writeInRoom((tx, seat, { body }) => addFromMinuteBook(tx, seat, body), 201);
+
+export const create = writeInRoom(
+  (tx, seat, { body, upload }) => uploadToRoom(tx, seat, withAudienceRead(body), upload),
+  201,
+);
+
+export const update = writeInRoom((tx, seat, { params, body }) =>
+  updateRoomDocument(tx, seat, targetOf(params.documentId, body), body),
+);
+
+export const remove = writeInRoom((tx, seat, { params }) =>
+  removeRoomDocument(tx, seat, params.documentId),
+);
+
+export const addVersion = writeInRoom((tx, seat, { params, body, upload }) => {
+  const target = { id: params.id, ...parse(newVersionSchema, withAudienceRead(body)) };
+  return uploadVersion(tx, seat, target, upload);
+}, 201);
+
+export const refresh = writeInRoom(
+  (tx, seat, { params, body }) => updateFromMinuteBook(tx, seat, targetOf(params.documentId, body)),
+  201,
+);
+
+export const share = writeInRoom(
+  (tx, seat, { params, body }) =>
+    shareVersion(tx, seat, { ...targetOf(params.documentId, body), ...parse(sharingSchema, body) }),
+  201,
+);
+
+const requested = (release, { context, seat, document, query }) =>
+  release(context, seat, document, parse(fileSchema, query).version);
+
+export const original = async (req, res) =>
+  sendStoredFile(req, res, await requested(releaseOriginal, req));
+
+export const preview = async (req, res) => {
+  const file = await requested(releasePreview, req);
+  if (!file) res.status(202).json({ status: 'pending' });
+  else if (file.bytes) res.attachment(file.fileName).type(file.mimeType).end(file.bytes);
+  else sendStoredFile(req, res, file);
+};

@@ -1,0 +1,75 @@
+import { Refusal } from '../../../../domain/refusal.js';
+import { audienceOfVersion, EVERYONE } from '../../../../domain/rooms/access.js';
+import { attachFile, fileVersionOf, readDocument } from '../../documents/documentService.js';
+import { storeFile } from '../../documents/fileService.js';
+import { requireClient } from '../../records/accessService.js';
+import { requireVersion } from '../../records/recordRows.js';
+import { checkStampable } from '../copies/stampService.js';
+import { logEvents } from '../log/eventService.js';
+import { storedAudience } from '../partyService.js';
+import { findDocument, readRoomDocument, shownTo } from './documentReads.js';
+
+/** Makes a stored `file` the version that the document's row names, and logs it as `action`. */
+export const placeFile = async (tx, seat, { id, action, audience = EVERYONE }, file) => {
+  const { actor, room, member } = seat;
+  await attachFile(tx, { ...actor, name: member.name }, id, file);
+  await tx.db.query(
+    `INSERT INTO room_versions (document_id, file_version, audience, uploader_party, source_file_version)
+     SELECT id, file_version, $2, $3, $4 FROM documents WHERE id = $1`,
+    [id, await storedAudience(tx, seat, audience), room.party, file.sourceVersion],
+  );
+  const document = await findDocument(tx, seat, id);
+  await logEvents(tx, seat, [{ action, document, version: document.versions.at(-1) }]);
+  return shownTo(seat, document);
+};
+
+export const keepUpload = async (tx, upload) => {
+  await checkStampable(tx, upload);
+  return { fileKey: await storeFile(tx, upload), fileName: upload.fileName };
+};
+
+/** A document of the room's client as its minute book has it now. The room shares its stored file. */
+export const takeFromMinuteBook = async (tx, { actor, room }, sourceId) => {
+  await requireClient(tx, actor, room.clientId, 'edit');
+  const source = await readDocument(tx, actor, sourceId);
+  if (source.clientId !== room.clientId) {
+    throw new Refusal('wrong_client', 'This document belongs to another client');
+  }
+  await checkStampable(tx, { path: tx.files.pathOf(source.fileKey), mimeType: source.mimeType });
+  return { ...source, sourceVersion: source.fileVersion };
+};
+
+const addVersion = async (tx, seat, { id, audience }, file) => {
+  await tx.db.query(
+    `UPDATE documents SET version = version + 1, file_version = file_version + 1,
+       updated_at = now(), updated_by_name = $2 WHERE id = $1`,
+    [id, seat.member.name],
+  );
+  const version = { id, action: 'edit', audience: audienceOfVersion(seat.room, audience) };
+  return placeFile(tx, seat, version, file);
+};
+
+// Each takes a target, `{id, baseVersion, audience}`. An outsider's `baseVersion` counts only the
+// versions that they see, so a rival's upload never causes a conflict.
+
+export const uploadVersion = async (tx, seat, target, upload) => {
+  requireVersion(await readRoomDocument(tx, seat, target.id), target.baseVersion);
+  return addVersion(tx, seat, target, await keepUpload(tx, upload));
+};
+
+export const updateFromMinuteBook = async (tx, seat, target) => {
+  const document = await readRoomDocument(tx, seat, target.id);
+  requireVersion(document, target.baseVersion);
+  if (!document.hasNewerSource) {
+    throw new Refusal('wrong_state', 'The minute book has no newer version of this document');
+  }
+  const source = await takeFromMinuteBook(tx, seat, document.sourceDocumentId);
+  return addVersion(tx, seat, target, source);
+};
+
+/** Shares a version further as a new one from the owner, so that no one's earlier numbers shift. */
+export const shareVersion = async (tx, seat, { fileVersion, ...target }) => {
+  const document = await findDocument(tx, seat, target.id);
+  requireVersion(shownTo(seat, document), target.baseVersion);
+  return addVersion(tx, seat, target, fileVersionOf(document, fileVersion));
+};
