@@ -4,6 +4,7 @@ import { createFileStore } from './services/gateways/fileStore.js';
 import { openJobs } from './services/gateways/jobs.js';
 import { createLibreOffice } from './services/gateways/libreOffice.js';
 import { createSmtpMail } from './services/gateways/mail.js';
+import { createSmsGateway } from './services/gateways/sms.js';
 import { createWorkers } from './services/gateways/workers.js';
 
 /** Migrates the database and connects everything that the services work with. */
@@ -17,6 +18,7 @@ export const openContext = async (settings, logger = createLogger()) => {
     jobs: await openJobs(db, logger),
     files: await createFileStore(settings),
     mail: createSmtpMail(settings),
+    sms: settings.smsUrl && createSmsGateway(settings),
     office: createLibreOffice(settings),
     workers: createWorkers(),
   };
