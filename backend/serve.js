@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { closeContext } from './context.js';
 import { startProcessingFiles } from './services/documents/processingService.js';
+import { keepHouse } from './services/housekeepingService.js';
 
 const DRAIN_MS = 25_000;
 
@@ -21,6 +22,7 @@ export const serve = async (server, context, extraRouters = []) => {
   const app = createApp(context, extraRouters);
   server.on('request', app);
   await startProcessingFiles(context);
+  context.jobs.workHourly('housekeeping', () => keepHouse(context));
 
   const stop = async () => {
     const closed = once(server.close(), 'close');

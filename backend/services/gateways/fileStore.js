@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 const flush = async (target) => {
@@ -27,5 +27,15 @@ export const createFileStore = async ({ filesDir }) => {
   /** Only for a file that no row names. */
   const discard = (key) => rm(pathOf(key));
 
-  return { incomingDir, pathOf, keep, discard };
+  /** Removes what a stopped server left in `incomingDir` before a moment, in milliseconds. */
+  const clearIncoming = async (before) => {
+    for (const name of await readdir(incomingDir)) {
+      const entry = path.join(incomingDir, name);
+      // An upload under way may be kept or removed at any time.
+      const found = await stat(entry).catch(() => undefined);
+      if (found?.mtimeMs < before) await rm(entry, { recursive: true, force: true });
+    }
+  };
+
+  return { incomingDir, pathOf, keep, discard, clearIncoming };
 };

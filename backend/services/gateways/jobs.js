@@ -16,6 +16,7 @@ const QUEUE_RULES = {
 
 // For retries and other processes' jobs. This process's own jobs start as they commit.
 const POLL_MS = 2000;
+const HOURLY_CHECK_MS = 10 * 60_000;
 
 const forBoss = (db) => ({ executeSql: (text, values) => db.query(text, values) });
 
@@ -60,6 +61,14 @@ export const openJobs = async (db, logger) => {
   /** Runs `handle(data, signal)` for each job of a queue. The signal says that the server is stopping. */
   const work = (name, handle) => loops.push(loop(name, handle));
 
+  /** Runs `handle` once in each hour of the clock, on whichever server asks first. */
+  const workHourly = (name, handle) => {
+    const ask = () => boss.send(name, {}, { singletonSeconds: 60 * 60 }).catch(report);
+    const timer = setInterval(ask, HOURLY_CHECK_MS);
+    closing.signal.addEventListener('abort', () => clearInterval(timer));
+    work(name, handle);
+  };
+
   const close = async () => {
     closing.abort();
     alarms.forEach((alarm) => alarm.abort());
@@ -67,5 +76,5 @@ export const openJobs = async (db, logger) => {
     await boss.stop({ graceful: false });
   };
 
-  return { add, work, close };
+  return { add, work, workHourly, close };
 };

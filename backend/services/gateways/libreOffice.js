@@ -6,7 +6,7 @@ import { pathToFileURL } from 'node:url';
 
 const LOCKED_DOWN = path.join(import.meta.dirname, 'libreOfficeSettings.xcu');
 
-export const createLibreOffice = ({ libreOfficePath = 'soffice' }) => {
+export const createLibreOffice = ({ libreOfficePath }) => {
   let wasFound = false;
 
   const isInstalled = async () => {

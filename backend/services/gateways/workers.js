@@ -8,15 +8,18 @@ const createPool = () =>
     maxThreads: Math.max(2, availableParallelism() - 1),
     idleTimeout: 60_000,
     niceIncrement: 15,
+    resourceLimits: { maxOldGenerationSizeMb: 2048 },
   });
 
-/** Two pools, so that a long document never holds up a sign-in. */
+/** Separate pools, so that a long document never holds up a sign-in, nor a background job a reader. */
 export const createWorkers = () => {
   const passwords = createPool();
   const documents = createPool();
+  const background = createPool();
   return {
     passwords,
     documents,
-    close: () => Promise.all([passwords.destroy(), documents.destroy()]),
+    background,
+    close: () => Promise.all([passwords, documents, background].map((pool) => pool.destroy())),
   };
 };

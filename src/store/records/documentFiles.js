@@ -10,8 +10,17 @@ export const originalFile = (documentId, version) => ({
 });
 
 /** What the viewer shows, or nothing where there is no preview. */
-export const viewableFile = (documentId, version) =>
-  isOfficeFile(version.mimeType) ? undefined : originalFile(documentId, version);
+export const viewableFile = (documentId, version) => {
+  if (!isOfficeFile(version.mimeType)) return originalFile(documentId, version);
+  if (version.queuedAs || version.preview === 'unavailable') return undefined;
+  return {
+    name: `${version.fileKey}.pdf`,
+    path: `/documents/${documentId}/preview?version=${version.fileVersion}`,
+  };
+};
+
+export const comparisonPath = (documentId, from, to) =>
+  `/documents/${documentId}/comparison?from=${from}&to=${to}`;
 
 /** The latest version is fetched ahead. The rest stay cached once someone has opened them. */
 export const filesOfDocument = (document) => [

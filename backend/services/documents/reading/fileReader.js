@@ -20,14 +20,14 @@ export const readStoredFile = async (
 ) => {
   const { files, workers, office, logger } = context;
   const folder = await mkdtemp(path.join(files.incomingDir, 'reading-'));
+  const extension = extensionOf(mimeType);
   const cancel = new AbortController();
   const { signal } = cancel;
   const deadline = setTimeout(() => cancel.abort(), limit);
   stopping.addEventListener('abort', () => cancel.abort(), { signal });
-  const inWorker = (name, task) => workers.documents.run(task, { filename, name, signal });
+  const inWorker = (name, task) => workers.background.run(task, { filename, name, signal });
 
   const convert = async (source) => {
-    const extension = extensionOf(mimeType);
     const names = await inWorker('writeCopies', { source, extension, folder });
     await office.convert(folder, names, signal);
     const paths = names.map((name) => path.join(folder, `${withoutExtension(name)}.pdf`));
@@ -44,7 +44,7 @@ export const readStoredFile = async (
       previewKey = await files.keep(preview);
       paths = [files.pathOf(previewKey), ...others];
     }
-    return { previewKey, text: await inWorker('readText', { paths }) };
+    return { previewKey, text: await inWorker('readText', { paths, extension }) };
   } catch (error) {
     if (stopping.aborted || error.syscall) {
       if (previewKey) await files.discard(previewKey);
