@@ -44,6 +44,24 @@ const Gap = () => {
   );
 };
 
+const Paragraph = ({ ref, runs, centred, currentChange }) => {
+  const { t } = useTranslation();
+  // A screen reader announces neither colour nor striking out.
+  const spoken = runs.some(({ kind }) => kind) && {
+    role: 'group',
+    'aria-label': runs
+      .map(({ text, kind }) => (kind ? t(`compare.${kind}`, { text }) : text))
+      .join(''),
+  };
+  return (
+    <View ref={ref} collapsable={false} style={styles.paragraph}>
+      <Text variant="legal" color={colors.ink} style={centred && styles.centred} {...spoken}>
+        <Runs runs={runs} currentChange={currentChange} />
+      </Text>
+    </View>
+  );
+};
+
 /** The paragraphs that `useRedlinePlace` gives, scrolled to its target whenever it moves. */
 const RedlinePaper = ({ place, onOpenPage }) => {
   const { t } = useTranslation();
@@ -74,14 +92,11 @@ const RedlinePaper = ({ place, onOpenPage }) => {
               {paragraph.page !== paragraphs[index - 1]?.page && (
                 <PageLabel page={paragraph.page} onOpenPage={onOpenPage} />
               )}
-              <Text
+              <Paragraph
+                {...paragraph}
                 ref={paragraph === place.target ? target : undefined}
-                variant="legal"
-                color={colors.ink}
-                style={[styles.paragraph, paragraph.centred && styles.centred]}
-              >
-                <Runs runs={paragraph.runs} currentChange={place.change} />
-              </Text>
+                currentChange={place.change}
+              />
             </Fragment>
           ))}
           {showLater && <Button label={t('compare.later')} onPress={showLater} />}

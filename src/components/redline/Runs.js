@@ -1,14 +1,11 @@
 import { StyleSheet, Text } from 'react-native';
 import { colors, tones } from '../../styles/theme.js';
 
-const ROLES = { deleted: 'deletion', inserted: 'insertion' };
-
 /** Pieces of text inside a paragraph. Deleted ones are struck out and inserted ones underlined. */
 const Runs = ({ runs, currentChange }) =>
   runs.map(({ text, bold, kind, change }, index) => (
     <Text
       key={index}
-      role={ROLES[kind]}
       style={[
         bold && styles.bold,
         styles[kind],
