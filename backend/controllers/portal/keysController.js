@@ -10,7 +10,7 @@ export const create = orShowAgain(list, async (req, res) => {
   await oncePerForm(req, async (tx) => {
     created = await createApiKey(tx, req.actor, req.body);
   });
-  res.locals.created = created;
+  Object.assign(res.locals, { created, isRepeat: !created });
   await list(req, res);
 });
 

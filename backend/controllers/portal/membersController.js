@@ -4,6 +4,8 @@ import { blankAsNull, submit } from './forms.js';
 
 const roles = memberService.MEMBER_ROLES;
 
+const PROFILE_FIELDS = ['displayName', 'role', 'mobile'];
+
 const backTo = ({ id }, notice) => ({ to: `/admin/members/${id}`, notice });
 
 export const list = async ({ context, actor, query }, res) =>
@@ -20,15 +22,14 @@ export const show = async ({ context, actor, params }, res) =>
   res.render('members/account', {
     member: await readMember(context, actor, params.id),
     roles,
+    profileFields: PROFILE_FIELDS,
     hasSms: Boolean(context.sms),
   });
 
+// Only what was edited is saved, so that a page left open cannot undo a colleague's change of role.
 export const update = submit(show, async (tx, { actor, params, body }) => {
-  const changes = {
-    displayName: body.displayName,
-    role: body.role,
-    mobile: blankAsNull(body.mobile),
-  };
+  const edited = PROFILE_FIELDS.filter((field) => body[field] !== body[`${field}Was`]);
+  const changes = Object.fromEntries(edited.map((field) => [field, blankAsNull(body[field])]));
   return backTo(await memberService.updateMember(tx, actor, params.id, changes), 'Saved');
 });
 

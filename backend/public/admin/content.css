@@ -176,6 +176,11 @@ small {
   border-radius: 8px;
 }
 
+/* A field that is at fault says so itself. */
+main:has([aria-invalid]) .problem {
+  display: none;
+}
+
 .marker {
   display: grid;
   place-items: center;

@@ -57,7 +57,6 @@
     border-color: transparent;
     background: var(--inset);
     color: var(--secondary);
-    font-weight: 400;
   }
 }
 
@@ -82,6 +81,13 @@ textarea {
   &:focus-visible {
     outline-offset: -1px;
   }
+}
+
+select {
+  padding-right: 40px;
+  background: var(--card) url('chevron.svg') no-repeat right 12px center / 20px;
+  text-overflow: ellipsis;
+  appearance: none;
 }
 
 textarea {
@@ -115,6 +121,10 @@ textarea {
   display: flex;
   flex: 0 1 440px;
   gap: 8px;
+
+  input {
+    text-overflow: ellipsis;
+  }
 }
 
 .filters {

@@ -160,6 +160,10 @@ main:focus-visible {
     color: var(--on-navy-secondary);
   }
 
+  .grow {
+    flex-basis: 120px;
+  }
+
   .button {
     border: 0;
     background: var(--silver-light);
@@ -213,7 +217,7 @@ main:focus-visible {
     }
   }
 
-  .card {
+  .card.stack {
     padding: 24px;
     border-radius: 16px;
     box-shadow: var(--raised);

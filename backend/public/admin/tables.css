@@ -42,9 +42,13 @@ tbody {
   }
 }
 
-.changes b {
-  color: var(--navy);
-  font-weight: 500;
+.changes {
+  width: 30%;
+
+  b {
+    color: var(--navy);
+    font-weight: 500;
+  }
 }
 
 .person {
@@ -60,6 +64,21 @@ tbody {
     position: absolute;
     inset: 0;
   }
+
+  &::before {
+    content: '';
+    position: absolute;
+    top: calc(50% - 12px);
+    right: 8px;
+    width: 24px;
+    height: 24px;
+    background: url('chevron.svg');
+    rotate: -90deg;
+  }
+}
+
+table:has(.row-link) tr > :last-child {
+  padding-right: 44px;
 }
 
 .pager {
@@ -83,6 +102,10 @@ tbody {
     gap: 8px 16px;
     height: auto;
     padding: 12px 16px;
+  }
+
+  tbody tr:has(.row-link) {
+    padding-right: 40px;
   }
 
   th,

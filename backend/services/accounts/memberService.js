@@ -114,7 +114,7 @@ export const updateMember = async (tx, actor, userId, input) => {
     [userId, member.displayName, member.role, member.mobile, member.disabled],
   );
   if (after.disabled) await withdrawLinks(tx, userId);
-  if (after.disabled || after.role) await endAllSessions(tx, userId);
+  if ('disabled' in after || 'role' in after) await endAllSessions(tx, userId);
   await auditMember(tx, actor, 'update', member, { before, after });
   return member;
 };
