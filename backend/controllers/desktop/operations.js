@@ -11,15 +11,15 @@ import {
 } from '../../../domain/validation.js';
 import { verdictSchema } from '../../../domain/workflow.js';
 import { readChanges } from '../../services/desktop/changeFeed.js';
+import { readUnacknowledged } from '../../services/desktop/firmReads.js';
 import { putComment } from '../../services/desktop/putService.js';
 import { voidOnce } from '../../services/desktop/recordWrites.js';
-import { idOfRef, withRefs } from '../../services/desktop/refService.js';
+import { idOfRef } from '../../services/desktop/refService.js';
 import { fileVersionOf, readDocument } from '../../services/documents/documentService.js';
 import { setAccess } from '../../services/records/accessService.js';
 import {
   acknowledgeStep,
   completeStep,
-  listFirmSteps,
   withdrawStep,
 } from '../../services/workflows/handoverService.js';
 import { actingOn, pageOf, pageQuery, resourceOperations } from './resourceOperations.js';
@@ -125,11 +125,7 @@ export const OPERATIONS = [
     summary: 'List the steps whose decisions are not yet acknowledged',
     query: pageQuery,
     reply: pageOf(steps.reply),
-    run: async (context, { actor, query }) => {
-      const wanted = { ...query, filter: 'unacknowledged', source: actor.source };
-      const { items, next } = await listFirmSteps(context, actor, wanted);
-      return { items: await withRefs(context, actor, steps.collection, items), next };
-    },
+    run: (context, { actor, query }) => readUnacknowledged(context, actor, query.after),
   },
   {
     name: 'listChanges',

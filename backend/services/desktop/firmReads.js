@@ -1,3 +1,4 @@
+import { COLLECTIONS } from '../../../domain/records/collections.js';
 import { notFound } from '../../../domain/refusal.js';
 import { allRows } from '../../config/database.js';
 import { MEMBER_FIELDS } from '../accounts/memberService.js';
@@ -45,13 +46,21 @@ export const readOne = async (context, actor, collection, id) => {
   return record;
 };
 
-/** A page of a collection: the firm's, or with a `clientId` or an `entityId`, that parent's. */
-export const readPage = async (context, actor, collection, { after, ...parent }) => {
-  const conditions = [
-    '($2::uuid IS NULL OR item.id > $2)',
-    ...Object.keys(parent).map((field) => `item."${field}" = $3`),
-  ];
-  const page = `${conditions.join(' AND ')} ORDER BY item.id LIMIT ${PAGE_SIZE}`;
-  const items = await select(context, actor, collection, page, [after, ...Object.values(parent)]);
+const selectPage = async (context, actor, collection, after, [condition, ...values]) => {
+  const page = `${condition} AND ($2::uuid IS NULL OR item.id > $2)
+    ORDER BY item.id LIMIT ${PAGE_SIZE}`;
+  const items = await select(context, actor, collection, page, [after, ...values]);
   return { items, next: items[PAGE_SIZE - 1]?.id ?? null };
 };
+
+/** A page of a collection: the firm's, or that of the client or entity that the query names. */
+export const readPage = (context, actor, collection, query) => {
+  const parent = COLLECTIONS[collection]?.parent;
+  const scope = parent ? [`item."${parent}" = $3`, query[parent]] : ['true'];
+  return selectPage(context, actor, collection, query.after, scope);
+};
+
+export const readUnacknowledged = (context, actor, after) =>
+  selectPage(context, actor, 'workflowSteps', after, [
+    'item.status = item.decision AND NOT item."completedElsewhere"',
+  ]);

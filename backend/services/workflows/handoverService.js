@@ -9,29 +9,12 @@ import {
   STEP_KINDS,
   verdictSchema,
 } from '../../../domain/workflow.js';
-import { allRows, firstRow } from '../../config/database.js';
+import { firstRow } from '../../config/database.js';
 import { lockRecord } from '../records/recordService.js';
-import {
-  auditStep,
-  insertComment,
-  IS_OPEN,
-  lockStep,
-  readStep,
-  STEP_FIELDS,
-  STEPS,
-  updateStep,
-} from './stepRows.js';
+import { auditStep, insertComment, lockStep, readStep, updateStep } from './stepRows.js';
 import { lockWorkflow } from './workflowService.js';
 
 // The side that starts steps: the desktop system or the portal. Each manages only its own.
-
-const STEPS_PER_PAGE = 100;
-
-const STEP_FILTERS = {
-  all: 'true',
-  open: IS_OPEN,
-  unacknowledged: 'w.status = w.decision AND NOT w.completed_elsewhere',
-};
 
 const assignmentSchema = z.object({ assigneeId: id, dueOn: calendarDate });
 
@@ -136,20 +119,4 @@ export const acknowledgeStep = async (tx, actor, stepId) => {
     throw new Refusal('wrong_state', 'This step has no decision to acknowledge');
   }
   return updateStep(tx, actor, step, 'acknowledge', { status: 'returned' });
-};
-
-/** A page of the firm's steps, newest first. `filter` is all, open or unacknowledged. */
-export const listFirmSteps = async ({ db }, actor, { filter = 'all', source, after } = {}) => {
-  const rows = await allRows(
-    db,
-    `SELECT to_json(step) AS step FROM (
-       SELECT ${STEP_FIELDS} FROM ${STEPS}
-       WHERE w.firm_id = $1 AND ${STEP_FILTERS[filter]} AND ($2::text IS NULL OR w.source = $2)
-         AND ($3::uuid IS NULL
-           OR w.position < (SELECT position FROM workflow_steps WHERE firm_id = $1 AND id = $3))
-       ORDER BY w.position DESC LIMIT ${STEPS_PER_PAGE}) step`,
-    [actor.firmId, source, after],
-  );
-  const items = rows.map(({ step }) => step);
-  return { items, next: items[STEPS_PER_PAGE - 1]?.id ?? null };
 };

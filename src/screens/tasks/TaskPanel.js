@@ -6,11 +6,11 @@ import { useDeviceState } from '../../hooks/useDevice.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { selectRefusedDecision } from '../../store/tasks/taskSelectors.js';
 import { colors, space } from '../../styles/theme.js';
-import DecisionForm from './DecisionForm.js';
+import DecisionForm from './decision/DecisionForm.js';
 import TaskDetails from './TaskDetails.js';
-import { CompletedElsewhere, OwnDecision } from './TaskOutcome.js';
+import { CompletedElsewhere, OwnDecision } from './decision/TaskOutcome.js';
 
-const Decision = ({ step, document, ...form }) => {
+const Decision = ({ step, version, ...form }) => {
   const refused = useDeviceState((state) => selectRefusedDecision(state, step.id));
   if (step.completedElsewhere || refused?.refusal.code === 'completed_elsewhere') {
     return <CompletedElsewhere step={step} refused={refused} />;
@@ -19,9 +19,9 @@ const Decision = ({ step, document, ...form }) => {
   // A choice made for one version is not carried over to the next.
   return (
     <DecisionForm
-      key={document.fileVersion}
+      key={version.fileVersion}
       step={step}
-      document={document}
+      version={version}
       refused={refused}
       {...form}
     />

@@ -17,7 +17,7 @@ import { selectTasks } from '../../store/tasks/taskSelectors.js';
 import common from '../../styles/common.js';
 import { colors } from '../../styles/theme.js';
 import TaskDocument from './TaskDocument.js';
-import { UnsentComment } from './TaskOutcome.js';
+import { UnsentComment } from './decision/TaskOutcome.js';
 import TaskPanel from './TaskPanel.js';
 
 const PARENT = ['Tasks'];
@@ -35,9 +35,11 @@ const Review = ({ step, snapshot, onShow }) => {
   const { t } = useTranslation();
   const { isWide, isPhone } = useLayout();
   const goBack = useGoBack(PARENT);
+  const { document } = step;
   const { open } = useDeviceState(selectTasks);
-  // The file on the screen is what a decision is about, so a newer one never slips in under the reader.
-  const [document, setDocument] = useState(step.document);
+  // A decision is about the file on the screen, so a newer one never slips in under the reader.
+  const [fileVersion, setFileVersion] = useState(step.decidedFileVersion ?? document.fileVersion);
+  const version = document.versions[fileVersion - 1];
   useStartOnOpening(step);
 
   const position = open.indexOf(step);
@@ -66,20 +68,17 @@ const Review = ({ step, snapshot, onShow }) => {
   return (
     <Screen
       title={step.documentTitle}
-      subtitle={joinFacts(
-        step.entityName,
-        t('documents.version', { number: document.fileVersion }),
-      )}
+      subtitle={joinFacts(step.entityName, t('documents.version', { number: fileVersion }))}
       parent={PARENT}
       snapshot={snapshot}
       actions={actions}
     >
       <View style={[common.fill, isWide && styles.sideBySide]}>
-        <TaskDocument document={document} />
+        <TaskDocument document={document} version={version} />
         <TaskPanel
           step={step}
-          document={document}
-          onReadLatest={() => setDocument(step.document)}
+          version={version}
+          onReadLatest={() => setFileVersion(document.fileVersion)}
           onDecided={moveOn}
         />
       </View>

@@ -48,9 +48,9 @@ export const commentOnTask = async ({ queue, store, adapters }, step, text) => {
   ]);
 };
 
-/** Takes the document as it was read. The decision replaces an earlier one that was refused. */
-export const decideTask = async ({ queue }, step, { version, fileVersion }, verdict) => {
-  const payload = parse(decisionSchema, { ...verdict, documentVersion: version });
+/** Decides on the version that was read, in place of any earlier decision that was refused. */
+export const decideTask = async ({ queue }, step, { fileVersion }, verdict) => {
+  const payload = parse(decisionSchema, { ...verdict, documentVersion: step.document.version });
   checkOpen(step);
   if (step.document.fileVersion > fileVersion) throw documentChanged();
 

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Button from '../../components/basics/Button.js';
-import Notice from '../../components/basics/Notice.js';
-import Text from '../../components/basics/Text.js';
-import { useAction } from '../../hooks/useAction.js';
-import { useDevice, useDeviceState } from '../../hooks/useDevice.js';
-import { formatMoment } from '../../locales/format.js';
-import { selectDraft } from '../../store/tasks/taskSelectors.js';
-import common from '../../styles/common.js';
-import Comment from './Comment.js';
-import { STATUS_TONES } from './TaskBadges.js';
+import Button from '../../../components/basics/Button.js';
+import Notice from '../../../components/basics/Notice.js';
+import Text from '../../../components/basics/Text.js';
+import { useAction } from '../../../hooks/useAction.js';
+import { useDevice, useDeviceState } from '../../../hooks/useDevice.js';
+import { formatMoment } from '../../../locales/format.js';
+import { selectDraft } from '../../../store/tasks/taskSelectors.js';
+import common from '../../../styles/common.js';
+import Comment from '../Comment.js';
+import { STATUS_TONES } from '../TaskBadges.js';
 
 /** What was typed for a task that can no longer take it, so that it can be copied elsewhere. */
 export const UnsentComment = ({ stepId }) => {
