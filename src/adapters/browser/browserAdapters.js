@@ -1,6 +1,9 @@
 import { createPicker } from '../picker.js';
 import { database, secrets } from './database.js';
 import { instances, lifecycle, network } from './environment.js';
+import { images } from './exports/images.js';
+import { mail } from './exports/mail.js';
+import { print } from './exports/print.js';
 import { files } from './files.js';
 import PdfView from './PdfView.js';
 import { sharing } from './sharing.js';
@@ -15,6 +18,9 @@ export const browserAdapters = {
   network,
   lifecycle,
   sharing,
+  mail,
+  print,
+  images,
   PdfView,
   picker: createPicker((asset) => asset.file),
   // Crashlytics has no browser SDK, so nothing leaves the page.

@@ -5,6 +5,9 @@ import { SCRATCH_FOLDER } from '../../services/sync/folders.js';
 import { createPicker } from '../picker.js';
 import { createCrashReporter } from './crashes.js';
 import { database } from './database.js';
+import { images } from './exports/images.js';
+import { mail } from './exports/mail.js';
+import { print } from './exports/print.js';
 import { files, moveIn } from './files.js';
 import PdfView from './PdfView.js';
 import { secrets } from './secrets.js';
@@ -39,6 +42,9 @@ export const createNativeAdapters = (serverUrl) => ({
   network: createNetwork(serverUrl),
   lifecycle,
   sharing,
+  mail,
+  print,
+  images,
   PdfView,
   picker: createPicker(({ uri }) => moveIn(uri, `${SCRATCH_FOLDER}/${randomUUID()}`)),
   crashes: createCrashReporter(),
