@@ -4,6 +4,7 @@ import { createApp } from './app.js';
 import { closeContext } from './context.js';
 import { startProcessingFiles } from './services/documents/processingService.js';
 import { keepHouse } from './services/housekeepingService.js';
+import { startCheckingLogs } from './services/rooms/log/chainService.js';
 
 const DRAIN_MS = 25_000;
 
@@ -22,6 +23,7 @@ export const serve = async (server, context, extraRouters = []) => {
   const app = createApp(context, extraRouters);
   server.on('request', app);
   await startProcessingFiles(context);
+  startCheckingLogs(context);
   context.jobs.workHourly('housekeeping', () => keepHouse(context));
 
   const stop = async () => {

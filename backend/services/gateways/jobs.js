@@ -3,7 +3,7 @@ import PgBoss from 'pg-boss';
 import { loggable } from '../../config/logger.js';
 
 // Each queue runs one job at a time on each server, so a slow Word file never holds up a PDF.
-const QUEUES = ['pdf-files', 'office-files', 'housekeeping'];
+const QUEUES = ['pdf-files', 'office-files', 'housekeeping', 'room-logs'];
 
 const QUEUE_RULES = {
   // At most one waiting job for each `singletonKey`.
