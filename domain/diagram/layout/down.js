@@ -1,0 +1,73 @@
+import { groupBy } from '../../lists.js';
+import { routeChannel } from './channel.js';
+import { entriesOf } from './columns.js';
+import { drawLoops, enterSide, enterTop, leaveBottom } from './ports.js';
+import { createSkyline } from './skyline.js';
+import { ENTRY, EXIT, LINE_GAP, STACK_GAP } from './spacing.js';
+
+// The skyline runs this far under a box, so that the first line below it turns at EXIT.
+const UNDERSIDE = EXIT - LINE_GAP;
+// Cells of a row that would stand within this of each other are made level.
+const LEVELLING = 110;
+
+const placeBlock = ({ link, columns, axis, width }, x, y, skyline) => {
+  const node = link.target;
+  node.x = x + axis - node.width / 2;
+  node.y = y;
+  const stem = link.points[link.points.length - 1].x;
+  if (stem < node.x) enterSide(link);
+  else enterTop(link);
+  skyline.lowerTo(Math.min(stem, node.x), node.x + node.width, y + node.height + UNDERSIDE);
+  if (columns.length === 0) return;
+
+  const drops = columns.flatMap((column) =>
+    entriesOf(column).map(({ offset, links }) => ({ x: x + column.offset + offset, links })),
+  );
+  const fans = [...groupBy(drops, ({ links }) => links[0].net).values()];
+  routeChannel(leaveBottom(node, fans), skyline);
+  const top = skyline.depth(x, x + width) + ENTRY;
+  for (const column of columns) placeColumn(column, x + column.offset, top, skyline);
+};
+
+const placeColumn = ({ blocks, indent, width }, x, top, skyline) => {
+  let y = top;
+  for (const block of blocks) {
+    placeBlock(block, x + indent, y, skyline);
+    y = skyline.depth(x, x + width) - UNDERSIDE + STACK_GAP;
+  }
+};
+
+const placeBox = ({ node, x, width }, y, skyline) => {
+  Object.assign(node, { x, y });
+  node.ins.forEach(enterTop);
+  drawLoops(node);
+  skyline.lowerTo(x, x + width, y + node.height + UNDERSIDE);
+};
+
+const wiresFrom = ({ node, x, fans }) => {
+  const drops = fans.map((fan) =>
+    fan.map(({ to, offset, links }) => ({ x: to.x + offset, links })),
+  );
+  return node ? leaveBottom(node, drops) : drops.map((fan) => ({ x, drops: fan }));
+};
+
+/**
+ * Places the boxes and draws the lines, row by row. Each goes as high as the skyline lets it, so
+ * a tall column holds down only what is really under it.
+ */
+export const placeDown = (rows) => {
+  const skyline = createSkyline();
+  for (const row of rows) {
+    const lowestFirst = row
+      .filter((cell) => !cell.isLane)
+      .map((cell) => ({ cell, top: skyline.depth(cell.x, cell.x + cell.width) + ENTRY }))
+      .sort((a, b) => b.top - a.top);
+    let y = Infinity;
+    for (const { cell, top } of lowestFirst) {
+      if (top < y - LEVELLING) y = top;
+      if (cell.node) placeBox(cell, y, skyline);
+      else placeColumn(cell.column, cell.x, y, skyline);
+    }
+    routeChannel(row.flatMap(wiresFrom), skyline);
+  }
+};
