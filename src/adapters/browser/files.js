@@ -22,6 +22,8 @@ export const files = {
     await change((store) => [store.put(blob, to), store.delete(from)]);
   },
 
+  readText: async (path) => (await readBlob(path)).text(),
+
   exists: async (path) => Boolean(await readOne('files', path)),
 
   list: async (folder) => {

@@ -5,6 +5,7 @@ import {
   mkdir,
   moveFile,
   readDir,
+  readFile,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 
@@ -47,6 +48,8 @@ export const files = {
   copyIn: async (source, path) => copyFile(absolutePath(source), await preparePath(path)),
 
   move: async (from, to) => moveFile(absolutePath(from), await preparePath(to)),
+
+  readText: (path) => readFile(absolutePath(path), 'utf8'),
 
   exists: (path) => exists(absolutePath(path)),
 
