@@ -32,7 +32,11 @@ test('a change reads as who did what, with its values before and after', async (
   const entity = await firm.add.entity('Alder Ltd.', { incorporatedOn: '2011-03-14' });
   const changes = { baseVersion: 1, jurisdiction: 'US-DE', fiscalYearEnd: '12-31' };
   await firm.attorney.api.patch(`/entities/${entity.id}`, changes);
-  await firm.add.issue(await firm.add.shareClass(entity), await firm.add.person('Pat Doe'), 1000);
+  const shareClass = await firm.add.shareClass(entity);
+  const votes = { baseVersion: 1, votesPerShare: 10, effectiveOn: '2021-05-03' };
+  await firm.attorney.api.patch(`/share-classes/${shareClass.id}`, votes);
+  await firm.add.issue(shareClass, await firm.add.person('Pat Doe'), 1000);
+  await firm.add.document(entity);
 
   const { text } = await portal.get('/admin/audit');
   for (const expected of [
@@ -41,6 +45,8 @@ test('a change reads as who did what, with its values before and after', async (
     'Incorporated on: 14 Mar 2011',
     'Common Share ledger entry · Alder Ltd. · Alder Group',
     'Shares: 1,000',
+    'Votes per share: 1 → 10 Votes change on: 3 May 2021',
+    'Document date: 1 Jun 2020',
     'To holder: Pat Doe',
     'Rex Reader Client access · Alder Group Access: None → Read',
   ]) {

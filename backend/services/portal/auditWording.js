@@ -1,6 +1,4 @@
-import { isCalendarDate } from '../../../domain/dates.js';
 import { jurisdictionName } from '../../../domain/records/jurisdictions.js';
-import { isId } from '../../../domain/validation.js';
 import { readNames } from './recordNames.js';
 import { formatCount, formatDate, formatMonthDay, labelOf, timeZoneName } from './wording.js';
 
@@ -54,6 +52,8 @@ export const AUDITED_ACTIONS = {
   withdraw: 'Withdrew',
 };
 
+const NAMED_AFTER = { access: 'users', roomDocuments: 'documents' };
+
 const REFERENCES = {
   assigneeId: 'users',
   ownerId: 'users',
@@ -78,13 +78,15 @@ const FORMATS = {
   action: (action) => AUDITED_ACTIONS[action] ?? labelOf(action),
 };
 
-// Bookkeeping, and times that only repeat the event's own.
-const UNSHOWN = /^(at|sequence|earlierVotes|.+At)$/;
+// Bookkeeping, and what the event's other columns already say.
+const UNSHOWN = /^(id|at|sequence|earlierVotes|roomId|.+At)$/;
+
+const isShown = (field) => !UNSHOWN.test(field) && (field in REFERENCES || !field.endsWith('Id'));
 
 const isBlank = (value) => value == null || value === '';
 
 const subjectOf = ({ collection, recordId }) => ({
-  collection: collection === 'access' ? 'users' : collection,
+  collection: NAMED_AFTER[collection] ?? collection,
   id: recordId,
 });
 
@@ -103,17 +105,18 @@ const formatValue = (field, value, namingOf) => {
   if (FORMATS[field]) return FORMATS[field](value);
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (typeof value === 'number') return formatCount(value);
-  if (field.endsWith('On') && isCalendarDate(value)) return formatDate(value);
+  if (/(On|Date)$/.test(field)) return formatDate(value);
   return [value].flat().join(', ');
 };
 
-const describeChanges = ({ before, after }, namingOf) =>
-  Object.entries(after ?? {})
-    .filter(([field, value]) => !UNSHOWN.test(field) && (REFERENCES[field] || !isId(value)))
+// A class keeps the date of a change to its votes as the end of the rights before it.
+const describeChanges = ({ recordId, before, after }, namingOf) =>
+  Object.entries({ ...after, votesChangeOn: after?.earlierVotes?.at(-1)?.before })
+    .filter(([field, value]) => isShown(field) && value !== recordId)
     .filter(([field, value]) => (before ? before[field] !== value : !isBlank(value)))
     .map(([field, value]) => ({
       label: labelOf(field.replace(/Id$/, '')),
-      from: before && formatValue(field, before[field], namingOf),
+      from: before?.[field] !== undefined && formatValue(field, before[field], namingOf),
       to: formatValue(field, value, namingOf),
     }));
 
@@ -122,10 +125,11 @@ export const describeEvents = async (context, events) => {
   const namingOf = await readNames(context, events.flatMap(referencesIn));
   return events.map((event) => {
     const recorded = { ...event.before, ...event.after };
+    const subject = namingOf(subjectOf(event));
     return {
       ...event,
-      name: recorded.title ?? recorded.email,
-      ...namingOf(subjectOf(event)),
+      name: subject?.name ?? recorded.email,
+      within: subject?.within ?? namingOf({ collection: 'rooms', id: recorded.roomId })?.name,
       deed: FORMATS.action(event.action),
       kind: FORMATS.collection(event.collection),
       changes: describeChanges(event, namingOf),

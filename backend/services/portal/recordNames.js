@@ -3,6 +3,7 @@ import { allRows } from '../../config/database.js';
 import { columnOf } from '../records/tables.js';
 
 const ENTITY_NAME = '(SELECT legal_name FROM entities WHERE id = r.entity_id)';
+const ROOM_NAME = '(SELECT name FROM rooms WHERE id = r.room_id)';
 
 /** What people call the record `r` of each collection, and what it is part of. */
 export const NAMING = {
@@ -18,7 +19,7 @@ export const NAMING = {
     within: ENTITY_NAME,
   },
   filings: { name: `r.form_code || ', ' || r.authority`, within: ENTITY_NAME },
-  documents: { name: 'r.title', within: ENTITY_NAME },
+  documents: { name: 'r.title', within: `coalesce(${ENTITY_NAME}, ${ROOM_NAME})` },
   workflows: { name: 'r.name' },
   workflowSteps: { name: '(SELECT title FROM documents WHERE id = r.document_id)' },
   apiKeys: { name: 'r.name' },
