@@ -1,8 +1,13 @@
-import { requireVersion } from '../../backend/services/records/recordRows.js';
 import { COLLECTIONS } from '../../domain/records/collections.js';
 import { checkDeletion } from '../../domain/records/deletion.js';
 import { changesTo, newRecord, revisedRecord } from '../../domain/records/editing.js';
-import { entityDeleted, forbidden, idTaken, notFound } from '../../domain/refusal.js';
+import {
+  entityDeleted,
+  forbidden,
+  idTaken,
+  notFound,
+  versionConflict,
+} from '../../domain/refusal.js';
 import { checkLedger, checkVoiding } from '../../domain/shares/ledger.js';
 
 /** The collections in memory, under the domain's rules. `user.access` maps client ids to levels. */
@@ -33,6 +38,19 @@ export const createMemoryRecords = ({ today, newId, onWrite }) => {
     return tables[collection].get(id);
   };
 
+  const entriesOf = (id) => live('shareTransactions', (entry) => entry.shareClassId === id);
+
+  const holdersIn = (entries) => {
+    const named = entries.flatMap((entry) => [entry.fromHolderId, entry.toHolderId]);
+    return live('holders', (holder) => named.includes(holder.id));
+  };
+
+  const requireVersion = (current, baseVersion = current.version) => {
+    if (baseVersion === current.version) return;
+    const entries = tables.shareClasses.has(current.id) && entriesOf(current.id);
+    throw versionConflict(entries ? { ...current, entries, holders: holdersIn(entries) } : current);
+  };
+
   const target = (user, collection, id, { baseVersion, restore }) => {
     const current = editable(user, collection, id);
     requireVersion(current, Number(baseVersion));
@@ -55,9 +73,9 @@ export const createMemoryRecords = ({ today, newId, onWrite }) => {
 
   const inLedger = (user, { shareClassId }, baseVersion, write) => {
     const shareClass = editable(user, 'shareClasses', shareClassId);
-    const entries = live('shareTransactions', (entry) => entry.shareClassId === shareClassId);
-    requireVersion({ ...shareClass, entries }, baseVersion);
-    return { ...write(entries), classVersion: save(user, 'shareClasses', shareClass).version };
+    requireVersion(shareClass, baseVersion);
+    const entry = write(entriesOf(shareClassId));
+    return { ...entry, classVersion: save(user, 'shareClasses', shareClass).version };
   };
 
   const withFile = (document, { bytes, mimeType, name }) => {
@@ -74,6 +92,7 @@ export const createMemoryRecords = ({ today, newId, onWrite }) => {
 
   return {
     live,
+    holdersIn,
 
     /** Raises a record's version, as someone else's edit would. */
     touch: (user, id) => {

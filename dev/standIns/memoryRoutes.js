@@ -31,8 +31,7 @@ export const memoryRoutes = ({ records, clients, storedFiles }) => {
   const minuteBook = ({ user }, id) => {
     const parts = ['officers', 'shareClasses', 'shareTransactions', 'filings', 'documents'];
     const book = listsOf(parts, ({ entityId }) => entityId === id);
-    const named = book.shareTransactions.flatMap((entry) => [entry.fromHolderId, entry.toHolderId]);
-    const holders = live('holders', (holder) => named.includes(holder.id));
+    const holders = records.holdersIn(book.shareTransactions);
     return { entity: visible(user, 'entities', id), ...book, holders };
   };
 

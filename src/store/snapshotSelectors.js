@@ -7,7 +7,7 @@ import { CHANGE_TYPES, SNAPSHOT_KINDS } from './subjects.js';
 
 const byCollection = (effects) => groupBy(effects, (effect) => effect.collection);
 
-const confirmedEffects = (changes) =>
+export const confirmedEffects = (changes) =>
   [...changes.values()]
     .filter((change) => change.status === 'done')
     .flatMap((change) => CHANGE_TYPES[change.type].confirmed(change, change.reply));
@@ -64,9 +64,9 @@ export const selectSnapshot = (state, kind, id) => {
   return views.get(data);
 };
 
-/** The snapshots that acknowledged changes alter, each with its data once they are part of it. */
-export const snapshotsAfterFolding = (state) => {
-  const effects = byCollection(confirmedEffects(state.changes));
+/** The snapshots that these effects alter, each with its new data. */
+export const snapshotsAfter = (state, facts) => {
+  const effects = byCollection(facts);
   return [...state.copies].flatMap(([key, { kind, id }]) => {
     const data = applyEffects(state.snapshots.get(key), kind, id, effects);
     return data === state.snapshots.get(key) ? [] : [{ key, kind, id, data }];

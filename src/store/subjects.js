@@ -25,6 +25,7 @@ export const SNAPSHOT_KINDS = {
  *   request(change)                 `{method, path, body}` to send
  *   expected(change)                its effects on the screens while it waits
  *   confirmed(change, reply)        its effects once the server has answered
+ *   conflicted(change, current)     optional: what a version conflict reveals of the server's side
  *   version(reply)                  optional: the version that its guarded record now has
  *   permanent                       optional: cannot be discarded, and survives sign-out
  *   expendable                      optional: holds none of the user's work, so a refusal drops it

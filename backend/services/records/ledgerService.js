@@ -2,13 +2,8 @@ import { invalid, notFound } from '../../../domain/refusal.js';
 import { checkLedger, checkVoiding, voidSchema } from '../../../domain/shares/ledger.js';
 import { parse } from '../../../domain/validation.js';
 import { firstRow } from '../../config/database.js';
-import {
-  insertRecords,
-  requireVersion,
-  selectRecord,
-  selectRecords,
-  updateRow,
-} from './recordRows.js';
+import { entriesOfClass, requireUnchanged } from './conflicts.js';
+import { insertRecords, selectRecord, updateRow } from './recordRows.js';
 import { lockRecord, prepareRecord } from './recordService.js';
 
 /** A class's entries. `baseVersion` is the class's, which every entry and every voiding raises. */
@@ -16,10 +11,8 @@ const openLedger = async (tx, actor, { shareClassId, entityId }, baseVersion) =>
   const shareClass = await selectRecord(tx, actor, 'shareClasses', shareClassId);
   if (shareClass?.entityId !== entityId) throw notFound();
   if (shareClass.deleted) throw invalid({ shareClassId: 'This share class was deleted' });
-  const ofClass = 'r.share_class_id = $2';
-  const entries = await selectRecords(tx, actor, 'shareTransactions', ofClass, [shareClassId]);
-  requireVersion({ ...shareClass, entries }, baseVersion);
-  return entries;
+  await requireUnchanged(tx, actor, 'shareClasses', shareClass, baseVersion);
+  return entriesOfClass(tx, actor, shareClassId);
 };
 
 /** Raises the class's version, and returns the stored entry with that as its `classVersion`. */

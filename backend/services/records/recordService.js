@@ -4,14 +4,9 @@ import { changesTo, newRecord, revisedRecord } from '../../../domain/records/edi
 import { entityDeleted, notFound } from '../../../domain/refusal.js';
 import { firstRow } from '../../config/database.js';
 import { lockClient } from './accessService.js';
+import { requireUnchanged } from './conflicts.js';
 import { checkNotInUse, checkReferences } from './recordChecks.js';
-import {
-  insertRecords,
-  requireVersion,
-  selectRecord,
-  selectRecords,
-  updateRow,
-} from './recordRows.js';
+import { insertRecords, selectRecord, selectRecords, updateRow } from './recordRows.js';
 import { TABLES } from './tables.js';
 
 /** Checks edit access, takes the client's lock, and returns the record even if it is deleted. */
@@ -73,7 +68,7 @@ export const restoreRecord = async (tx, actor, collection, id) => {
  */
 export const lockTarget = async (tx, actor, collection, { id, baseVersion, restore }) => {
   const current = await lockRecord(tx, actor, collection, id);
-  requireVersion(current, baseVersion);
+  await requireUnchanged(tx, actor, collection, current, baseVersion);
   if (!current.deleted) return current;
   if (!restore) throw notFound();
   return restoreRecord(tx, actor, collection, id);
@@ -95,7 +90,7 @@ export const deleteRecord = async (tx, actor, collection, { id, baseVersion }) =
   const current = await lockRecord(tx, actor, collection, id);
   if (current.deleted) return { id, version: current.version, deleted: true };
 
-  requireVersion(current, baseVersion);
+  await requireUnchanged(tx, actor, collection, current, baseVersion);
   await checkNotInUse(tx, actor, collection, current);
   await updateRow(tx, actor, collection, current, 'delete', { deletedAt: new Date() });
   return { id, version: current.version + 1, deleted: true };

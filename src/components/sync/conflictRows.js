@@ -44,8 +44,8 @@ const fileRow = (run, current) => {
 };
 
 const ledgerRow = (run, current, { holders }) => {
-  if (!run.some(isEntry)) return false;
-  const entries = current.entries ?? [];
+  const { entries } = current;
+  if (!entries) return false;
   const show = (entry) =>
     joinFacts(
       entry.voidReason && t('shares.void.badge'),
@@ -64,7 +64,7 @@ const ledgerRow = (run, current, { holders }) => {
     .reverse();
   return {
     label: t('sync.conflict.latestEntries'),
-    mine: run.filter(isEntry).map(asEntry).map(show).join('\n\n'),
+    mine: run.filter(isEntry).map(asEntry).map(show).join('\n\n') || t('common.none'),
     server: unseen.map(show).join('\n\n') || t('sync.conflict.classChanged'),
   };
 };

@@ -3,8 +3,9 @@ import { parse } from '../../../domain/validation.js';
 import { selectSnapshot } from '../../store/snapshotSelectors.js';
 import { draftChange, draftCreation } from './recordCommands.js';
 
+// Nothing if the book left the cache while the form was open. The server then judges alone.
 const entriesOf = ({ store }, { id, entityId }) =>
-  selectSnapshot(store.getState(), 'minuteBook', entityId).shareTransactions.filter(
+  selectSnapshot(store.getState(), 'minuteBook', entityId)?.shareTransactions.filter(
     (entry) => entry.shareClassId === id,
   );
 
@@ -23,7 +24,8 @@ export const recordEntry = async (device, shareClass, { newHolder, ...input }) =
   const toHolderId = holder?.recordId ?? input.toHolderId;
   const fields = { ...input, toHolderId, shareClassId, entityId, clientId };
   const entry = draftCreation(device, 'shareTransactions', fields, 'recordEntry');
-  checkLedger([...entriesOf(device, shareClass), entry.payload]);
+  const ledger = entriesOf(device, shareClass);
+  if (ledger) checkLedger([...ledger, entry.payload]);
 
   await device.queue.add([...(holder ? [holder] : []), guardedBy(shareClass, entry)]);
   return entry.recordId;
@@ -31,7 +33,8 @@ export const recordEntry = async (device, shareClass, { newHolder, ...input }) =
 
 export const voidEntry = async (device, shareClass, entry, input) => {
   const payload = parse(voidSchema, input);
-  checkVoiding(entriesOf(device, shareClass), entry);
+  const ledger = entriesOf(device, shareClass);
+  if (ledger) checkVoiding(ledger, entry);
   const change = draftChange('voidEntry', 'update', 'shareTransactions', entry, payload);
   await device.queue.add([guardedBy(shareClass, change)]);
 };

@@ -1,7 +1,7 @@
 import { Refusal } from '../../../domain/refusal.js';
 import { noteCopy } from '../../store/copies.js';
 import { selectPending, versionToSend } from '../../store/queueSelectors.js';
-import { snapshotsAfterFolding } from '../../store/snapshotSelectors.js';
+import { confirmedEffects, snapshotsAfter } from '../../store/snapshotSelectors.js';
 import { CHANGE_TYPES } from '../../store/subjects.js';
 import { removingChange, savingChange, stillQueued } from './queueService.js';
 
@@ -15,6 +15,25 @@ const extendingOwnVersions = (state, change, { sentOn, version, at }) => {
   const own = state.ownVersions.get(change.guardId);
   const from = Math.min(own?.to === sentOn ? own.from : sentOn, change.keptFrom ?? sentOn);
   return { table: 'ownVersions', key: change.guardId, value: { from, to: version, at } };
+};
+
+/** Makes what the server has said part of the stored snapshots. */
+const absorbing = (state, effects, foldId) => [
+  ...snapshotsAfter(state, effects).flatMap(({ key, kind, id, data }) => [
+    { table: 'snapshots', key, value: data },
+    noteCopy(state, kind, id, { etag: null, stamp: null }),
+  ]),
+  { table: 'device', key: 'lastFold', value: foldId },
+];
+
+const settingAside = (state, change, refusal) => {
+  if (refusal.code !== 'version_conflict')
+    return settling(state, change, { status: 'refused', refusal });
+  const revealed = CHANGE_TYPES[change.type].conflicted?.(change, refusal.current) ?? [];
+  return [
+    ...settling(state, change, { status: 'conflict', refusal }),
+    ...absorbing(state, revealed, change.id),
+  ];
 };
 
 /** Sends the queue in order. A refusal sets its change aside; a setback stops until the next try. */
@@ -53,8 +72,7 @@ export const createPush = ({ store, storage, session, queue, fileCache, adapters
         await queue.discard(change);
         return;
       }
-      const status = error.code === 'version_conflict' ? 'conflict' : 'refused';
-      await commit((state) => settling(state, change, { status, refusal: error.toJSON() }));
+      await commit((state) => settingAside(state, change, error.toJSON()));
       crashes.report(`sync_refused_${error.code}`);
     }
   };
@@ -66,14 +84,10 @@ export const createPush = ({ store, storage, session, queue, fileCache, adapters
     const guarded = new Set(selectPending(state).map(({ guardId }) => guardId));
     return [
       ...done.map(removingChange),
-      ...snapshotsAfterFolding(state).flatMap(({ key, kind, id, data }) => [
-        { table: 'snapshots', key, value: data },
-        noteCopy(state, kind, id, { etag: null, stamp: null }),
-      ]),
+      ...absorbing(state, confirmedEffects(state.changes), done[0].id),
       ...[...state.ownVersions]
         .filter(([id, { at }]) => !guarded.has(id) && now() - at > OWN_VERSIONS_KEPT_MS)
         .map(([key]) => ({ table: 'ownVersions', key })),
-      { table: 'device', key: 'lastFold', value: done[0].id },
     ];
   };
 

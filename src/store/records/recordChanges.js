@@ -26,7 +26,16 @@ const withQueuedFile = (document, { file, queuedAt }) => {
   return { ...document, ...version, versions: [...(document.versions ?? []), version] };
 };
 
+const serversSide = (collection, { entries = [], holders = [], ...record }) => [
+  record.deleted ? drop(collection, record.id) : put(collection, record),
+  ...entries.map((entry) => put('shareTransactions', entry)),
+  ...holders.map((holder) => put('holders', holder)),
+];
+
+const conflicted = ({ collection }, current) => serversSide(collection, current);
+
 const returnsRecord = {
+  conflicted,
   confirmed: ({ collection }, reply) => [put(collection, reply)],
   version: (reply) => reply.version,
 };
@@ -34,6 +43,7 @@ const returnsRecord = {
 const returnsDocument = { ...returnsRecord, storedFile: (reply) => originalFile(reply.id, reply) };
 
 const returnsEntry = {
+  conflicted: (_change, current) => serversSide('shareClasses', current),
   confirmed: (_change, { classVersion, ...entry }) => [
     put('shareTransactions', entry),
     // Only from the version just before: a later one may hold an edit that this copy lacks.
@@ -72,6 +82,7 @@ export const RECORD_CHANGES = {
   },
 
   deleteRecord: {
+    conflicted,
     request: (change) => ({
       method: 'DELETE',
       path: `${recordPath(change)}?baseVersion=${change.baseVersion}`,
