@@ -2,8 +2,6 @@ import { isOfficeFile } from '../../../domain/uploads.js';
 import { allRows, firstRow, inTransaction } from '../../config/database.js';
 import { readStoredFile } from './reading/fileReader.js';
 
-const UNFINISHED = `processing IN ('queued', 'waiting')`;
-
 const MAX_OPEN_TRIES = 3;
 
 export const processingJob = ({ key, mimeType }) => ({
@@ -28,7 +26,7 @@ const settle = (context, { key, mimeType }, processing, { previewKey, text } = {
     const preview = isOfficeFile(mimeType) && !previewKey ? 'unavailable' : 'ready';
     const { rowCount } = await tx.db.query(
       `UPDATE files SET processing = $2, preview = $3, preview_key = $4, searchable = $5, open_tries = 0
-       WHERE key = $1 AND ${UNFINISHED}`,
+       WHERE key = $1 AND processing = 'queued'`,
       [key, processing, preview, previewKey, Boolean(text)],
     );
     if (rowCount === 0) return false;
@@ -59,7 +57,7 @@ const processFile = async (context, key, stopping) => {
   const countTry = (step) =>
     firstRow(
       context.db,
-      `UPDATE files SET open_tries = open_tries + $2 WHERE key = $1 AND ${UNFINISHED}
+      `UPDATE files SET open_tries = open_tries + $2 WHERE key = $1 AND processing = 'queued'
        RETURNING key, mime_type AS "mimeType", open_tries AS "openTries"`,
       [key, step],
     );
@@ -76,15 +74,16 @@ const processFile = async (context, key, stopping) => {
 
 /** Queues, behind new uploads, what a stop left undone and what was waiting for LibreOffice. */
 export const queueUnfinishedFiles = async (context) => {
+  const { db, office } = context;
+  const isAwaited = await firstRow(db, `SELECT FROM files WHERE processing = 'waiting' LIMIT 1`);
+  if (isAwaited && (await office.isInstalled())) {
+    await db.query(`UPDATE files SET processing = 'queued' WHERE processing = 'waiting'`);
+  }
   const files = await allRows(
-    context.db,
-    `SELECT key, mime_type AS "mimeType", processing = 'waiting' AS waits FROM files
-     WHERE ${UNFINISHED}`,
+    db,
+    `SELECT key, mime_type AS "mimeType" FROM files WHERE processing = 'queued'`,
   );
-  const canConvert = files.some(({ waits }) => waits) && (await context.office.isInstalled());
-  const jobs = files
-    .filter(({ waits }) => canConvert || !waits)
-    .map((file) => ({ ...processingJob(file), priority: -1 }));
+  const jobs = files.map((file) => ({ ...processingJob(file), priority: -1 }));
   if (jobs.length > 0) await inTransaction(context, (tx) => tx.jobs.add(tx, jobs));
 };
 

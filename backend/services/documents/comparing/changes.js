@@ -12,7 +12,8 @@ const isOnlyWrapping = (...sides) => {
         const wraps = startsLine && !/^\d\d$/.test(words[index - 1]?.key.at(-1) + key[0]);
         return index === 0 || wraps ? key : space + key;
       })
-      .join(''),
+      .join('')
+      .replace(/(?<=\p{L}-) /gu, ''),
   );
   return before === after;
 };
@@ -22,8 +23,10 @@ const sizeOf = ({ a, aEnd, b, bEnd }) => Math.max(aEnd - a, bEnd - b);
 // A rewritten passage reads as one change, not as scraps around each "the" that it happens to keep.
 const bridged = (changes, after) => {
   const bridges = (last, change) => {
-    const kept = change.b - last.bEnd;
-    const isSlight = kept <= Math.min(MAX_BRIDGED_WORDS, sizeOf(last) - 1, sizeOf(change) - 1);
+    const kept = after.slice(last.bEnd, change.b);
+    const isSlight =
+      kept.length <= Math.min(MAX_BRIDGED_WORDS, sizeOf(last) - 1, sizeOf(change) - 1) ||
+      kept.every(({ key }) => /^\p{P}$/u.test(key));
     return isSlight && !after.slice(last.bEnd, change.b + 1).some(({ opens }) => opens);
   };
   const merged = [];
@@ -69,10 +72,22 @@ const aligned = (changes, before, after) => {
   });
 };
 
+// Where a clause was reworded and the next ones deleted, the full stop that stays is the first one's.
+const byClause = (change, before) => {
+  const { a, aEnd, b, bEnd } = change;
+  const end = a + before.slice(a + 1, aEnd).findIndex(({ opens }) => opens);
+  if (b === bEnd || end < a || before[end].key !== before[aEnd]?.key) return change;
+  return [
+    { ...change, aEnd: end },
+    { a: end + 1, aEnd: aEnd + 1, b: bEnd + 1, bEnd: bEnd + 1 },
+  ];
+};
+
 /** The differences between two versions' words, cut as a reader would count them. */
 export const changesBetween = (before, after) => {
   const changes = differences(keysOf(before), keysOf(after)).filter(
     ({ a, aEnd, b, bEnd }) => !isOnlyWrapping(before.slice(a, aEnd), after.slice(b, bEnd)),
   );
-  return bridged(aligned(changes, before, after), after);
+  const clauses = changes.flatMap((change) => byClause(change, before));
+  return bridged(aligned(clauses, before, after), after);
 };

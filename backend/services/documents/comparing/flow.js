@@ -49,7 +49,7 @@ export const flowOf = ({ pages, isSpreadsheet }) => {
     pages.flatMap((sheet, index) =>
       sheet.lines
         .filter((line) => notes.has(line) === isNote)
-        .map((line) => ({ ...line, sheet, page: index + 1 })),
+        .map((line) => Object.assign(line, { sheet, page: index + 1 })),
     ),
   );
 

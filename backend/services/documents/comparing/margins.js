@@ -6,7 +6,7 @@ const PAGE_NUMBER_POINTS = 150;
 const MIN_GAP_IN_LINES = 1.6;
 
 const NUMBER = /\d+/g;
-const PAGE_LABEL = /\bpage \d+(\s?(of|de|sur|\/)\s?\d+)?/gi;
+const PAGE_LABEL = /(\bpage (\d+|#)|#(?=\s?(of|\/)))(\s?(of|de|sur|\/)\s?\d+)?/gi;
 const DECORATED_NUMBER = /^([-–—]\s?(\d+|[ivx]+)\s?[-–—]|[ivx]+|[A-Z]-\d{1,2})$/;
 const PLAIN_NUMBER = /^\d+(\s?(of|\/)\s?\d+)?$/;
 
@@ -48,24 +48,29 @@ const recurring = (edges) => {
   return firstOfRun;
 };
 
+const countsPages = (run) => Boolean(run) && run.line.text !== run.next.line.text;
+
 const withoutPageNumber = ({ line, page, next }) => {
   const following = next ? numbersIn(next) : [];
-  const isPageNumber = (number) => following.shift() > number && number <= page;
   return line.text
-    .replace(NUMBER, (digits) => (isPageNumber(Number(digits)) ? '0' : digits))
+    .replace(NUMBER, (digits) =>
+      following.shift() > Number(digits) && digits <= page ? '#' : digits,
+    )
     .replace(PAGE_LABEL, '')
-    .replace(/(?<![\d.,])0(\s?(of|\/)\s?\d+)?(?![\d.,])/g, '')
     .replace(/\s+/g, ' ')
     .trim();
 };
 
 const marginLines = (edge, runs, knownShapes) => {
   const isPageNumber = (entry) => {
-    const { text } = entry.line;
-    if (entry.depth > PAGE_NUMBER_POINTS) return false;
-    if (PLAIN_NUMBER.test(text)) return runs.has(entry) || parseInt(text, 10) === entry.page;
-    const isLabel = DECORATED_NUMBER.test(text) || text.replace(PAGE_LABEL, '') === '';
-    return isLabel && (runs.has(entry) || entry.depth <= MARGIN_POINTS);
+    const { line, page, depth } = entry;
+    const counts = countsPages(runs.get(entry));
+    if (PLAIN_NUMBER.test(line.text)) {
+      const number = parseInt(line.text, 10);
+      return counts ? number <= page : number === page && depth <= PAGE_NUMBER_POINTS;
+    }
+    const isLabel = DECORATED_NUMBER.test(line.text) || line.text.replace(PAGE_LABEL, '') === '';
+    return isLabel && (counts || depth <= MARGIN_POINTS);
   };
   const isRunning = (entry) =>
     entry.depth <= MARGIN_POINTS && (runs.has(entry) || knownShapes.has(shapeOf(entry.line.text)));

@@ -40,7 +40,12 @@ const createWriter = () => {
 const markUp = (before, after, changes) => {
   const { paragraphs, write } = createWriter();
   let written = 0;
-  const keepUpTo = (end) => after.slice(written, end).forEach((word) => write(word));
+  let runsOnAt;
+  const keepUpTo = (end) => {
+    for (let at = written; at < end; at += 1) {
+      write(after[at], { opens: after[at].opens && at !== runsOnAt });
+    }
+  };
 
   for (const [change, { a, aEnd, b, bEnd }] of changes.entries()) {
     keepUpTo(b);
@@ -55,10 +60,7 @@ const markUp = (before, after, changes) => {
     });
     written = bEnd;
     // A paragraph that lost its first words goes on from them.
-    if (b === bEnd && after[b]?.opens && !before[aEnd].opens) {
-      write(after[b], { opens: false });
-      written += 1;
-    }
+    if (b === bEnd && !before[aEnd]?.opens) runsOnAt = b;
   }
   keepUpTo(after.length);
   return paragraphs;

@@ -1,5 +1,5 @@
 const UNSPACED = String.raw`[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]`;
-const LETTERS = String.raw`(?:(?!${UNSPACED})[\p{L}\p{M}\p{N}])+`;
+const LETTERS = String.raw`(?:[A-Za-z\d]|(?![\0-\x7f]|${UNSPACED})[\p{L}\p{M}\p{N}])+`;
 
 // "(iv)", "$250,000.00", "twenty-four" and a rule of dots are each one word, as is any other sign.
 const WORD = new RegExp(
@@ -13,18 +13,29 @@ const keyOf = (text) => text.replace(/[‘’“”‐‑]/g, (sign) => LOOKALIK
 
 const NO_SPACE_AFTER = new RegExp(String.raw`(\S[-–—/]|[([$]|${UNSPACED})$`, 'u');
 
-const wordsOfLine = (line, previous) => {
-  const lineBreak = !line.opens && NO_SPACE_AFTER.test(previous.text.slice(-2)) ? '' : ' ';
-  return Array.from(line.text.matchAll(WORD), ({ 0: text, 1: rule, index }) => ({
-    text,
-    key: rule ? rule.repeat(3) : keyOf(text),
-    space: index === 0 ? lineBreak : line.text[index - 1].replace(/\S/, ''),
-    bold: line.bold.some(([from, to]) => index >= from && index < to),
-    page: line.shownOn?.findLast(([from]) => from <= index)[1] ?? line.page,
-    centred: line.centred,
-    startsLine: index === 0,
-    opens: index === 0 && line.opens,
-  }));
+const wordsOfFlow = (lines) => {
+  const words = [];
+  for (const [at, line] of lines.entries()) {
+    const { text, bold, shownOn } = line;
+    const lineBreak = !line.opens && NO_SPACE_AFTER.test(lines[at - 1].text.slice(-2)) ? '' : ' ';
+    const keys = keyOf(text);
+    let end = 0;
+    for (const key of keys.match(WORD)) {
+      const start = keys.indexOf(key, end);
+      words.push({
+        text: keys === text ? key : text.slice(start, start + key.length),
+        key: key[0] === '.' || key[0] === '_' ? key.slice(0, 3) : key,
+        space: start === 0 ? lineBreak : text.slice(end, start),
+        bold: bold.some(([from, to]) => start >= from && start < to),
+        page: shownOn?.findLast(([from]) => from <= start)[1] ?? line.page,
+        centred: line.centred,
+        startsLine: start === 0,
+        opens: start === 0 && line.opens,
+      });
+      end = start + key.length;
+    }
+  }
+  return words;
 };
 
 const isBrokenAt = (head, hyphen, tail) =>
@@ -43,9 +54,7 @@ const mend = (head, tail, vocabulary) => {
 
 /** Each version's words, from its flow of lines. Words are the same if their `key` is. */
 export const wordsOf = (flows) => {
-  const versions = flows.map((lines) =>
-    lines.flatMap((line, at) => wordsOfLine(line, lines[at - 1])),
-  );
+  const versions = flows.map(wordsOfFlow);
   const vocabulary = new Set();
   for (const words of versions) for (const { key } of words) vocabulary.add(key);
 

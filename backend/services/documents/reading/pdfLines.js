@@ -33,7 +33,9 @@ const learnFonts = async (page, items, boldFonts) => {
 
 const extend = (line, { text, left, right, y, size, bold }, isSpaced) => {
   const isApart = isSpaced || left - line.right > size / 5 || right < line.left;
-  if (line.text && isApart) line.text += left - line.right > 1.5 * size ? '\t' : ' ';
+  // Justified lines can leave a gap where the type changes, as after a defined term's quote.
+  if (isApart && /[^(“]$/.test(line.text.slice(-1)))
+    line.text += left - line.right > 1.5 * size ? '\t' : ' ';
   if (bold) line.bold.push([line.text.length, line.text.length + text.length]);
   // A raised footnote mark may come first, and the line is where its largest type is.
   if (size > line.size) Object.assign(line, { y, size });

@@ -2,8 +2,10 @@ import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pack, unpack } from './officePackage.js';
 import { readPages } from './pdfLines.js';
-import { acceptedParts, placeInPreview } from './trackedChanges.js';
+import { acceptedParts, markedUpParts, placeInPreview } from './trackedChanges.js';
 import { wholeSheetParts } from './wholeSheets.js';
+
+const PREVIEW_EDITS = { docx: markedUpParts, xlsx: wholeSheetParts };
 
 /**
  * Writes the copies that LibreOffice is to convert, and returns their names: one for the preview
@@ -11,7 +13,7 @@ import { wholeSheetParts } from './wholeSheets.js';
  */
 export const writeCopies = async ({ source, extension, folder }) => {
   const parts = unpack(await readFile(source));
-  const copies = { [`document.${extension}`]: wholeSheetParts(parts) };
+  const copies = { [`document.${extension}`]: PREVIEW_EDITS[extension](parts) };
   const accepted = acceptedParts(parts);
   if (Object.keys(accepted).length > 0) copies[`accepted.${extension}`] = accepted;
 

@@ -1,14 +1,22 @@
 import { differences } from '../comparing/differences.js';
 import { editedParts } from './officePackage.js';
 
+const TEXT_PARTS = /^word\/[^/]+\.xml$/;
+
+const ADDED_RUNS = /<w:(ins|moveTo)(?:\s[^>]*)?(?<!\/)>.*?<\/w:\1>/gs;
 const STRUCK_RUNS = /<w:(del|moveFrom)(?:\s[^>]*)?(?<!\/)>.*?<\/w:\1>/gs;
-const STRUCK_PARAGRAPH_MARK =
-  /<w:rPr>\s*(?:<w:(?:ins|moveTo)\s[^>]*>\s*)?<w:(?:del|moveFrom)\s[^>]*\/>/;
+const STRUCK_MARK = /<w:rPr>\s*(?:<w:(?:ins|moveTo)\s[^>]*>\s*)?<w:(?:del|moveFrom)\s[^>]*\/>/;
+const EARLIER_FORMATS = /<w:([rp]PrChange)\s[^>]*(?<!\/)>.*?<\/w:\1>/gs;
 const REVISION_TAGS = /<\/?w:(?:ins|del|move(?:From|To)(?:RangeStart|RangeEnd)?)(?:\s[^>]*)?>/g;
 
+const PARAGRAPH_START = /^\s*<w:p(?:\s[^>]*)?(?<!\/)>(?:\s*<w:pPr>.*?<\/w:pPr>)?/s;
 const PARAGRAPH_END = '</w:p>';
-const PROPERTIES = /<w:pPr>.*<\/w:pPr>/s;
-const OPENING = /^\s*<w:p(?:\s[^>]*)?(?<!\/)>(?:\s*<w:pPr>.*?<\/w:pPr>(?!\s*<\/w:pPrChange>))?/s;
+const RUN_START = /(<w:r(?:\s[^>]*)?(?<!\/)>)\s*(?:<w:rPr\/>|<w:rPr>(.*?)<\/w:rPr>)?/gs;
+const NUMBERING = /<w:numPr>.*?<\/w:numPr>/s;
+
+const UNNUMBERED = '<w:numPr><w:ilvl w:val="0"/><w:numId w:val="0"/></w:numPr>';
+const ADDED_LOOK = '<w:color w:val="1D4ED8"/><w:u w:val="double"/>';
+const STRUCK_LOOK = '<w:strike/><w:color w:val="B91C1C"/>';
 
 // A paragraph whose mark is struck out runs on into the next, and the two take one clause number.
 const joinStruckParagraphs = (xml) => {
@@ -17,23 +25,42 @@ const joinStruckParagraphs = (xml) => {
   return pieces
     .map((piece, index) => {
       const next = pieces[index + 1];
-      const text = runsOn ? piece.replace(OPENING, '') : piece;
+      const text = runsOn ? piece.replace(PARAGRAPH_START, '') : piece;
       if (next === undefined) return text;
-      const isStruck = STRUCK_PARAGRAPH_MARK.test(piece) && !piece.includes('<w:txbxContent');
-      const hasWords = runsOn || /<w:t[\s>]/.test(piece);
-      runsOn = isStruck && hasWords && OPENING.test(next);
+      const isStruck = STRUCK_MARK.test(piece) && !piece.includes('<w:txbxContent');
+      const keepsWords = runsOn || /<w:t[\s>]/.test(piece.replace(STRUCK_RUNS, ''));
+      runsOn = isStruck && keepsWords && PARAGRAPH_START.test(next);
       if (runsOn) return text;
-      if (!isStruck || hasWords) return text + PARAGRAPH_END;
-      return text.replace(PROPERTIES, '') + PARAGRAPH_END;
+      if (!isStruck || keepsWords) return text + PARAGRAPH_END;
+      return text.replace(NUMBERING, '').replace(STRUCK_MARK, `${UNNUMBERED}$&`) + PARAGRAPH_END;
     })
     .join('');
 };
 
-/** The parts of a Word file that change when every tracked change is accepted. */
-export const acceptedParts = (parts) =>
-  editedParts(parts, /^word\/[^/]+\.xml$/, (xml) =>
-    joinStruckParagraphs(xml.replace(STRUCK_RUNS, '')).replace(REVISION_TAGS, ''),
+const withLook = (look) => (runs) =>
+  runs
+    .replace(/<w:(color|strike)\b[^>]*\/>/g, '')
+    .replace(RUN_START, `$1<w:rPr>$2${look}</w:rPr>`)
+    .replaceAll('w:delText', 'w:t')
+    .replaceAll('w:delInstrText', 'w:instrText');
+
+const untracked = (parts, { added, struck }) =>
+  editedParts(parts, TEXT_PARTS, (xml) =>
+    joinStruckParagraphs(xml.replace(EARLIER_FORMATS, ''))
+      .replace(ADDED_RUNS, added)
+      .replace(STRUCK_RUNS, struck)
+      .replace(REVISION_TAGS, ''),
   );
+
+/** The parts of a Word file that change when every tracked change is accepted. */
+export const acceptedParts = (parts) => untracked(parts, { added: '$&', struck: '' });
+
+/**
+ * The parts that change when tracked changes become plain colour, underline and strike. Left to
+ * draw them itself, LibreOffice 7 stops counting any clause that has a deleted word in it.
+ */
+export const markedUpParts = (parts) =>
+  untracked(parts, { added: withLook(ADDED_LOOK), struck: withLook(STRUCK_LOOK) });
 
 const wordsOn = (pages) =>
   pages.flatMap(({ lines }, index) =>
