@@ -109,6 +109,9 @@ const cell = (value) => {
   return `<c t="inlineStr"><is><t>${escaped(value)}</t></is></c>`;
 };
 
+const STYLES = `<styleSheet ${EXCEL}><fonts><font><sz val="11"/><name val="Arial"/></font></fonts>
+  <cellStyleXfs><xf/></cellStyleXfs><cellXfs><xf fontId="0" xfId="0"/></cellXfs></styleSheet>`;
+
 const worksheet = (rows) =>
   `<worksheet ${EXCEL}><sheetFormatPr defaultColWidth="24" defaultRowHeight="15"/><sheetData>${rows
     .map((row) => `<row>${row.map(cell).join('')}</row>`)
@@ -117,7 +120,8 @@ const worksheet = (rows) =>
 /** An Excel file from rows of texts, numbers and "=formulas", by sheet name. */
 export const makeXlsx = (sheets) => {
   const list = Object.keys(sheets).map(
-    (name, index) => `<sheet name="${escaped(name)}" sheetId="${index + 1}" r:id="sheet${index}"/>`,
+    (name, index) =>
+      `<sheet name="${escaped(name)}" sheetId="${index + 1}" r:id="worksheets/sheet${index}"/>`,
   );
   return officeFile({
     mimeType: MIME_TYPES.xlsx,
@@ -127,10 +131,13 @@ export const makeXlsx = (sheets) => {
       id: 'workbook',
       xml: `<workbook ${EXCEL}><sheets>${list.join('')}</sheets></workbook>`,
     },
-    parts: Object.values(sheets).map((rows, index) => ({
-      id: `sheet${index}`,
-      type: 'worksheet',
-      xml: worksheet(rows),
-    })),
+    parts: [
+      { id: 'styles', type: 'styles', xml: STYLES },
+      ...Object.values(sheets).map((rows, index) => ({
+        id: `worksheets/sheet${index}`,
+        type: 'worksheet',
+        xml: worksheet(rows),
+      })),
+    ],
   });
 };

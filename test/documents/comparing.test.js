@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { compareLayouts } from '../../backend/services/documents/comparing/comparisonWorker.js';
 import { clauses, layoutOf, lineAt } from '../../dev/bench/compare/layouts.js';
 import { changesIn, marked } from '../support/redline.js';
