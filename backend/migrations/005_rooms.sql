@@ -33,7 +33,7 @@ CREATE TABLE room_members (
   party text,
   version integer NOT NULL DEFAULT 1,
   invited_at timestamptz(3) NOT NULL DEFAULT clock_timestamp(),
-  mailed_at timestamptz(3),
+  mail_failed boolean NOT NULL DEFAULT false,
   joined_at timestamptz(3),
   removed_at timestamptz(3),
   PRIMARY KEY (room_id, id),

@@ -24,7 +24,8 @@ router.post(
 router.get('/documents/:id/file', locate, byPlace('original'));
 router.get('/documents/:id/preview', locate, byPlace('preview'));
 
-// A minute book's document is read with the other records, whose router comes after this one.
+// For a minute book's document, these fall through to the routers mounted after this one.
 router.get('/documents/:id', locate, onlyInRoom, inRoom.get);
+router.get('/documents/:id/comparison', locate, onlyInRoom, inRoom.compare);
 
 export default router;

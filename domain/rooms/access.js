@@ -11,6 +11,12 @@ export const standingOf = ({ status, expiresOn, timeZone }, now) =>
 
 export const isOpen = (room, now) => standingOf(room, now) === 'open';
 
+/** For forms. The server takes a past date, since a change can wait in the queue for days. */
+export const checkExpiry = (room, now) => {
+  if (!isOpen({ ...room, status: 'open' }, now))
+    throw invalid({ expiresOn: 'This day has passed' });
+};
+
 export const maySee = (room, now) => room.isOwner || isOpen(room, now);
 
 /** The firm's own participants belong to no party, and see every party's papers. */

@@ -17,7 +17,7 @@ const singleSpaced = (value) => value.replace(/\s+/g, ' ');
 
 export const partyName = requiredText(MAX_PARTY_LENGTH).overwrite(singleSpaced);
 
-export const audience = z.union(
+const audience = z.union(
   [z.literal(EVERYONE), z.array(partyName).max(MAX_PARTIES, 'This is too many parties')],
   'Choose who can see this',
 );
@@ -55,6 +55,10 @@ export const additionSchema = z.object({
 });
 
 export const roomUploadSchema = z.object({ ...placement, ...documentFields });
+
+export const newVersionSchema = z.object({ audience: audience.optional() });
+
+export const sharingSchema = z.object({ fileVersion: count, audience });
 
 export const documentChangesSchema = z
   .object({ title: documentFields.title, folder, audience })

@@ -1,7 +1,11 @@
 import { z } from 'zod';
-import { audience } from '../../../domain/rooms/schemas.js';
-import { count, countInText, parse } from '../../../domain/validation.js';
-import { releaseOriginal, releasePreview } from '../../services/rooms/copies/readingService.js';
+import { newVersionSchema, sharingSchema } from '../../../domain/rooms/schemas.js';
+import { countInText, parse } from '../../../domain/validation.js';
+import {
+  releaseComparison,
+  releaseOriginal,
+  releasePreview,
+} from '../../services/rooms/copies/readingService.js';
 import { listDocuments, shownTo } from '../../services/rooms/documents/documentReads.js';
 import {
   addFromMinuteBook,
@@ -14,12 +18,12 @@ import {
   updateFromMinuteBook,
   uploadVersion,
 } from '../../services/rooms/documents/versionService.js';
+import { comparisonSchema, sendComparison } from '../comparisonsController.js';
 import { sendStoredFile } from '../replies.js';
 import { targetOf, writeInRoom } from './writeInRoom.js';
 
 const fileSchema = z.object({ version: countInText.optional() });
-const newVersionSchema = z.object({ baseVersion: countInText, audience: audience.optional() });
-const sharingSchema = z.object({ fileVersion: count, audience });
+const versionFormSchema = newVersionSchema.extend({ baseVersion: countInText });
 
 // A form carries a list as JSON text. Anything else is left for the schema to judge.
 const withAudienceRead = (form) => {
@@ -51,7 +55,7 @@ export const remove = writeInRoom((tx, seat, { params }) =>
 );
 
 export const addVersion = writeInRoom((tx, seat, { params, body, upload }) => {
-  const target = { id: params.id, ...parse(newVersionSchema, withAudienceRead(body)) };
+  const target = { id: params.id, ...parse(versionFormSchema, withAudienceRead(body)) };
   return uploadVersion(tx, seat, target, upload);
 }, 201);
 
@@ -78,3 +82,9 @@ export const preview = async (req, res) => {
   else if (file.bytes) res.attachment(file.fileName).type(file.mimeType).end(file.bytes);
   else sendStoredFile(req, res, file);
 };
+
+export const compare = async ({ context, seat, document, query }, res) =>
+  sendComparison(
+    res,
+    await releaseComparison(context, seat, document, parse(comparisonSchema, query)),
+  );

@@ -18,15 +18,19 @@ export const mailInvitation = async (tx, { room }, account) => {
     ...(await wayIn(tx, room, account)),
     'Every document that you open in the room is logged, and stamped with your e-mail address.',
   ];
-  tx.afterCommit(async ({ db }) => {
-    await tx.mail.send({
-      to: account.email,
-      subject: `Invitation to the data room “${room.name}”`,
-      text: `${paragraphs.join('\n\n')}\n`,
-    });
-    await db.query(
-      'UPDATE room_members SET mailed_at = now() WHERE room_id = $1 AND user_id = $2',
-      [room.id, account.id],
-    );
-  });
+  const mail = {
+    to: account.email,
+    subject: `Invitation to the data room “${room.name}”`,
+    text: `${paragraphs.join('\n\n')}\n`,
+  };
+  // A queued invitation that is tried again gets its stored reply, so the failure is kept to show.
+  tx.afterCommit(({ db }) =>
+    tx.mail.send(mail).catch(async (error) => {
+      await db.query(
+        'UPDATE room_members SET mail_failed = true WHERE room_id = $1 AND user_id = $2',
+        [room.id, account.id],
+      );
+      throw error;
+    }),
+  );
 };

@@ -24,7 +24,7 @@ export const listMembers = ({ db }, { room }) =>
     db,
     `SELECT id, room_id AS "roomId", email, name, role, party, version,
        CASE WHEN party IS NULL OR joined_at IS NOT NULL THEN user_id END AS "userId",
-       user_id = $3 AS "isOwner", invited_at AS "invitedAt", mailed_at AS "mailedAt",
+       user_id = $3 AS "isOwner", invited_at AS "invitedAt", mail_failed AS "mailFailed",
        joined_at AS "joinedAt"
      FROM room_members
      WHERE room_id = $1 AND removed_at IS NULL AND is_open_to(ARRAY[party], $2)
@@ -82,7 +82,7 @@ export const invite = async (tx, seat, input) => {
     `INSERT INTO room_members AS m (id, room_id, user_id, email, name, role, party)
      VALUES ($1, $2, $3, $4, $5, $6, $7)
      ON CONFLICT (user_id, room_id) DO UPDATE SET id = $1, name = $5, role = $6, party = $7,
-       version = m.version + 1, mailed_at = NULL, removed_at = NULL`,
+       version = m.version + 1, mail_failed = false, removed_at = NULL`,
     [id, room.id, account.id, email, name, role, party],
   );
   await auditMember(tx, seat, 'invite', { id }, { after: { roomId: room.id, email, role, party } });
@@ -115,7 +115,8 @@ export const changeRole = async (tx, seat, { id, baseVersion }, input) => {
     'UPDATE room_members SET role = $3, version = version + 1 WHERE room_id = $1 AND id = $2',
     [seat.room.id, id, role],
   );
-  await auditMember(tx, seat, 'update', member, { before: { role: member.role }, after: { role } });
+  const before = { roomId: member.roomId, email: member.email, role: member.role };
+  await auditMember(tx, seat, 'update', member, { before, after: { ...before, role } });
   return findMember(tx, seat, id);
 };
 

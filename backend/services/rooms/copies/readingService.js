@@ -3,6 +3,7 @@ import { roomFileName } from '../../../../domain/rooms/fileNames.js';
 import { noPreview } from '../../../../domain/uploads.js';
 import { inTransaction } from '../../../config/database.js';
 import { spendAttempt } from '../../accounts/throttleService.js';
+import { compareFiles } from '../../documents/comparisonService.js';
 import { fileVersionOf } from '../../documents/documentService.js';
 import { previewOf } from '../../documents/fileService.js';
 import { logEvents } from '../log/eventService.js';
@@ -41,4 +42,14 @@ export const releasePreview = async (context, seat, document, fileVersion) => {
   const content = room.isOwner ? { fileKey } : { bytes: await stamp() };
   await logReading(context, seat, [{ action: 'view', document, version, receivedAt: at }]);
   return { ...content, mimeType, fileName: roomFileName(document, { ...version, mimeType }) };
+};
+
+/** A redline shows the document's words, so it counts as a view of the version that it leads to. */
+export const releaseComparison = async (context, seat, document, { from, to }) => {
+  const [before, version] = [from, to].map((number) => fileVersionOf(document, number));
+  const comparison = await compareFiles(context, before.fileKey, version.fileKey);
+  if (comparison.status === 'ready') {
+    await logReading(context, seat, [{ action: 'view', document, version }]);
+  }
+  return comparison;
 };

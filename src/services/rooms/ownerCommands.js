@@ -1,0 +1,58 @@
+import { checkExpiry } from '../../../domain/rooms/access.js';
+import { documentChangesSchema, roomChangesSchema } from '../../../domain/rooms/schemas.js';
+import { parse } from '../../../domain/validation.js';
+import { storedSnapshot } from '../../store/copies.js';
+
+// These go straight to the server, and fail when offline: a bidder must not look shut out while
+// the change still waits on the owner's device.
+
+const send = async ({ session, snapshots }, roomId, method, path, body) => {
+  try {
+    await session.call({ method, path: `/rooms/${roomId}${path}`, body });
+  } finally {
+    await Promise.all([snapshots.open('room', roomId), snapshots.open('rooms')]);
+  }
+};
+
+// A conflict refreshes the copy, so saving the form again is "Keep mine".
+const versionNow = ({ store }, roomId, collection, record) =>
+  storedSnapshot(store.getState(), 'room', roomId)?.[collection].find(({ id }) => id === record.id)
+    ?.version;
+
+const changed = (schema, record, input) =>
+  Object.fromEntries(
+    Object.entries(parse(schema, input)).filter(
+      ([field, value]) => JSON.stringify(value) !== JSON.stringify(record[field]),
+    ),
+  );
+
+export const updateRoom = async (device, room, input) => {
+  const changes = changed(roomChangesSchema, room, input);
+  if (changes.expiresOn) checkExpiry({ ...room, ...changes }, device.adapters.now());
+  const baseVersion = versionNow(device, room.id, 'rooms', room);
+  await send(device, room.id, 'PATCH', '', { ...changes, baseVersion });
+};
+
+export const changeRole = (device, { id, roomId, version }, role) =>
+  send(device, roomId, 'PATCH', `/members/${id}`, { role, baseVersion: version });
+
+export const removeMember = (device, { id, roomId }) =>
+  send(device, roomId, 'DELETE', `/members/${id}`);
+
+const sendForDocument = (device, document, method, action, body) =>
+  send(device, document.roomId, method, `/documents/${document.id}${action}`, {
+    ...body,
+    baseVersion: versionNow(device, document.roomId, 'roomDocuments', document),
+  });
+
+export const updateDocument = async (device, document, input) =>
+  sendForDocument(device, document, 'PATCH', '', changed(documentChangesSchema, document, input));
+
+export const updateFromMinuteBook = (device, document) =>
+  sendForDocument(device, document, 'POST', '/refresh');
+
+export const shareVersion = (device, document, { fileVersion }, audience) =>
+  sendForDocument(device, document, 'POST', '/share', { fileVersion, audience });
+
+export const removeDocument = (device, { id, roomId }) =>
+  send(device, roomId, 'DELETE', `/documents/${id}`);
