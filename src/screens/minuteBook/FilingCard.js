@@ -12,7 +12,7 @@ const LOOKS = {
   filed: { tone: 'success', icon: 'calendar-check-outline' },
 };
 
-const FilingCard = ({ filing, today, ...props }) => {
+const FilingCard = ({ filing, today, statusText, ...props }) => {
   const { t } = useTranslation();
   const status = filingStatus(filing, today);
   const dated = (field) =>
@@ -27,7 +27,10 @@ const FilingCard = ({ filing, today, ...props }) => {
       overdue={status === 'overdue'}
       badges={
         <>
-          <Badge tone={LOOKS[status].tone} label={fieldText('filings', 'status', status)} />
+          <Badge
+            tone={LOOKS[status].tone}
+            label={statusText ?? fieldText('filings', 'status', status)}
+          />
           <UnsyncedBadge record={filing} />
         </>
       }

@@ -1,6 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { compareDates } from '../../../domain/dates.js';
 import { FILING_STATUSES, filingStatus } from '../../../domain/records/filings.js';
 import Button from '../../components/basics/Button.js';
@@ -15,6 +16,7 @@ import { useModal } from '../../hooks/useModal.js';
 import { useToday } from '../../hooks/useToday.js';
 import { fieldOptions } from '../../locales/fieldText.js';
 import { updateRecord } from '../../services/records/recordCommands.js';
+import { colors, radius } from '../../styles/theme.js';
 import FilingCard from './FilingCard.js';
 import FilingModal from './FilingModal.js';
 
@@ -24,9 +26,11 @@ const inOrder = (filings) => [
   ...filings.filter(({ filedOn }) => filedOn).sort((a, b) => compareDates(b.dueOn, a.dueOn)),
 ];
 
+/** The filing that the address names, as a deadline's does, comes first and has a ring around it. */
 const FilingsSection = ({ book, scope, canEdit }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { filingId } = useRoute().params;
   const device = useDevice();
   const today = useToday();
   const [modal, open] = useModal();
@@ -60,20 +64,22 @@ const FilingsSection = ({ book, scope, canEdit }) => {
       },
     ];
     return (
-      <FilingCard
-        filing={filing}
-        today={today}
-        action={
-          <RecordMenu
-            collection="filings"
-            record={filing}
-            editor={FilingModal}
-            canEdit={canEdit}
-            items={items}
-          />
-        }
-        onPress={canEdit ? () => open(FilingModal, { record: filing }) : read}
-      />
+      <View aria-current={filing.id === filingId} style={filing.id === filingId && styles.named}>
+        <FilingCard
+          filing={filing}
+          today={today}
+          action={
+            <RecordMenu
+              collection="filings"
+              record={filing}
+              editor={FilingModal}
+              canEdit={canEdit}
+              items={items}
+            />
+          }
+          onPress={canEdit ? () => open(FilingModal, { record: filing }) : read}
+        />
+      </View>
     );
   };
 
@@ -90,14 +96,15 @@ const FilingsSection = ({ book, scope, canEdit }) => {
       />
     </Toolbar>
   );
+  const shown = inOrder(book.filings)
+    .filter((filing) => !status || filingStatus(filing, today) === status)
+    .sort((a, b) => (b.id === filingId) - (a.id === filingId));
   const hasAny = book.filings.length > 0;
 
   return (
     <>
       <List
-        items={inOrder(book.filings).filter(
-          (filing) => !status || filingStatus(filing, today) === status,
-        )}
+        items={shown}
         renderItem={renderFiling}
         header={hasAny && toolbar}
         empty={
@@ -112,5 +119,9 @@ const FilingsSection = ({ book, scope, canEdit }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  named: { borderRadius: radius.listCard, boxShadow: `0 0 0 2px ${colors.accent}` },
+});
 
 export default FilingsSection;

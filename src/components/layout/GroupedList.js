@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../styles/theme.js';
+import Text from '../basics/Text.js';
+import List from './List.js';
+
+/** A List under headings. Each of `groups` is `{name, title, items, footer}`; an empty one is left out. */
+const GroupedList = ({ groups, renderItem, ...props }) => {
+  const rows = groups
+    .filter(({ items }) => items.length > 0)
+    .flatMap(({ name, title, items, footer }, position) => [
+      { id: name, title, isFirst: position === 0 },
+      ...items.map((item, index) => ({ id: `${name} ${index}`, item })),
+      ...(footer ? [{ id: `${name} footer`, footer }] : []),
+    ]);
+
+  const renderRow = ({ item, footer, title, isFirst }) => {
+    if (!title) return footer ?? renderItem(item);
+    return (
+      <Text variant="label" secondary level={2} style={!isFirst && styles.later}>
+        {title}
+      </Text>
+    );
+  };
+
+  return <List items={rows} renderItem={renderRow} {...props} />;
+};
+
+const styles = StyleSheet.create({
+  later: { marginTop: space.md },
+});
+
+export default GroupedList;
