@@ -12,6 +12,7 @@ import health from './routes/health.js';
 import imports from './routes/import.js';
 import portal from './routes/portal.js';
 import records from './routes/records.js';
+import rooms from './routes/rooms.js';
 import tasks from './routes/tasks.js';
 
 /** `context` holds settings, database, mail, files and workers. Handlers read it as `req.context`. */
@@ -34,8 +35,9 @@ export const createApp = (context, extraRouters) => {
   app.use(noStore, express.json({ limit: '200kb' }));
   app.use('/admin', portalPages);
   app.use(['/auth', '/admin/sign-in'], signInLimiter(context));
-  app.use(records);
   app.use(documents);
+  app.use(records);
+  app.use(rooms);
   app.use(tasks);
   app.use(desktop);
   app.use(auth);

@@ -35,7 +35,7 @@ export const migrate = (databaseUrl, logger) =>
 
 /**
  * Runs `work` with a copy of the context whose `db` is one transaction.
- * `afterCommit(task)` defers what cannot be rolled back, such as mail.
+ * `afterCommit(task)` defers what cannot be rolled back, such as mail. It gets the outer context.
  */
 export const inTransaction = async (context, work) => {
   const db = await context.db.connect();
@@ -51,7 +51,7 @@ export const inTransaction = async (context, work) => {
     throw error;
   }
   db.release();
-  for (const task of deferred) await task();
+  for (const task of deferred) await task(context);
   return result;
 };
 
