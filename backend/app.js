@@ -7,6 +7,7 @@ import { signInLimiter } from './middleware/rateLimiter.js';
 import { noStore, securityHeaders } from './middleware/securityHeaders.js';
 import auth from './routes/auth.js';
 import desktop from './routes/desktop.js';
+import comparisons from './routes/comparisons.js';
 import documents from './routes/documents.js';
 import health from './routes/health.js';
 import imports from './routes/import.js';
@@ -38,6 +39,7 @@ export const createApp = (context, extraRouters) => {
   app.use(documents);
   app.use(records);
   app.use(rooms);
+  app.use(comparisons);
   app.use(tasks);
   app.use(desktop);
   app.use(auth);

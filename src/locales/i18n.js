@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import account from './en/account.json';
 import common from './en/common.json';
+import compare from './en/compare.json';
 import documents from './en/documents.json';
 import records from './en/records.json';
 import shares from './en/shares.json';
@@ -10,6 +11,7 @@ import tasks from './en/tasks.json';
 const english = {
   account,
   common,
+  compare,
   documents,
   records,
   shares,

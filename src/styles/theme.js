@@ -17,6 +17,7 @@ export const colors = {
 
   text: '#1E3A5F',
   textSecondary: '#475569',
+  ink: '#1A1A1A',
   placeholder: '#64748B',
   onNavy: '#FFFFFF',
   onNavySecondary: '#CBD5E1',
@@ -48,6 +49,8 @@ export const type = {
   title: { fontSize: 20, lineHeight: 26, fontWeight: '600' },
   heading: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   input: { fontSize: 16, lineHeight: 22 },
+  // Android gives its own serif for this name, in lower case only.
+  legal: { fontFamily: 'georgia', fontSize: 17, lineHeight: 27 },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   body: { fontSize: 14, lineHeight: 20 },
   caption: { fontSize: 12, lineHeight: 17 },

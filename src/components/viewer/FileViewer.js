@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isImage } from '../../../domain/uploads.js';
 import { useDevice } from '../../hooks/useDevice.js';
+import { useRetryWhile } from '../../hooks/useRetryWhile.js';
 import common from '../../styles/common.js';
 import { colors } from '../../styles/theme.js';
 import ProgressBar from '../basics/ProgressBar.js';
@@ -60,10 +61,19 @@ const OpenedFile = ({ uri, mimeType, title, initialPage = 1 }) => {
 /** Shows a PDF or an image. `file` is what `useOpenFile` gives, at any of its stages. */
 const FileViewer = ({ file, ...props }) => {
   const { t } = useTranslation();
+  const [hasWaited, setHasWaited] = useState(false);
+  const isBeingMade = file.failure === 'preparing';
+  useRetryWhile(isBeingMade, () => {
+    setHasWaited(true);
+    file.retry();
+  });
+
   if (file.uri) return <OpenedFile key={file.uri} uri={file.uri} {...props} />;
-  if (file.failure) return <Unavailable failure={file.failure} retry={file.retry} />;
+  if (file.failure && !isBeingMade) {
+    return <Unavailable failure={file.failure} retry={file.retry} />;
+  }
   return (
-    <EmptyState message={t('documents.opening')}>
+    <EmptyState message={t(isBeingMade || hasWaited ? 'documents.preparing' : 'documents.opening')}>
       {file.progress > 0 && <ProgressBar label={t('documents.opening')} fraction={file.progress} />}
     </EmptyState>
   );
