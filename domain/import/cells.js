@@ -37,16 +37,30 @@ export const choiceCells = (choices, problem) => {
   return () => (cell) => values.get(wordKey(textOf(cell))) ?? { problem };
 };
 
-export const countCells = () => (cell) =>
-  typeof cell === 'number' && !Number.isInteger(cell)
-    ? { problem: 'Enter a whole number of 1 or more' }
-    : readCount(textOf(cell));
+const SCIENTIFIC = /^\d([.,]\d+)?e\+?\d+$/i;
+const DOTTED_THOUSANDS = /^[1-9]\d{0,2}\.\d{3}$/;
+const DOTTED_MILLIONS = /^\d{1,3}(\.\d{3}){2,}$/;
+
+export const countCells = ({ texts }) => {
+  const stopsMarkThousands =
+    texts.some((text) => DOTTED_MILLIONS.test(text)) && !texts.some((text) => /,\d{3}/.test(text));
+  return (cell) => {
+    const text = textOf(cell);
+    if (typeof cell === 'number' && !Number.isInteger(cell)) {
+      return { problem: 'Enter a whole number of 1 or more' };
+    }
+    if (SCIENTIFIC.test(text)) {
+      return { problem: 'Scientific notation may have lost digits. Write the number in full.' };
+    }
+    return readCount(
+      stopsMarkThousands && DOTTED_THOUSANDS.test(text) ? text.replace('.', '') : text,
+    );
+  };
+};
 
 export const placeCells = ({ texts }) => {
-  const distinct = [...new Set(texts)];
-  const amongIsoCodes = areIsoCodes(distinct);
-  const places = new Map(distinct.map((text) => [text, readPlace(text, amongIsoCodes)]));
-  return (cell) => places.get(textOf(cell));
+  const amongIsoCodes = areIsoCodes([...new Set(texts)]);
+  return (cell) => readPlace(textOf(cell), amongIsoCodes);
 };
 
 const orderOf = (texts) => {

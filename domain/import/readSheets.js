@@ -2,8 +2,10 @@ import { dateCells, textOf } from './cells.js';
 import { findHeader } from './header.js';
 import { KINDS } from './kinds.js';
 
+const MAX_CELL_LENGTH = 1000;
 const MAX_QUOTED_LENGTH = 80;
-const BLANK = /^([-–—]*|n\/a|n\.a\.|none|null|unknown)$/i;
+
+const BLANK = /^([-–—]*|n\/a|n\.a\.|none|null)$/i;
 const FORMULA_ERROR = /^#(N\/A|NAME\?|[A-Z/0]+!|#+)$/;
 const TOTAL = /^(grand |sub-?)?totals?:?$/i;
 
@@ -36,6 +38,7 @@ const readCell = ({ read, schema, optional, alsoBlank }, cell, text) => {
   if (BLANK.test(text) || alsoBlank?.test(text)) {
     return optional ? {} : { problem: 'This is required' };
   }
+  if (text.length > MAX_CELL_LENGTH) return { problem: 'This is too long' };
   if (FORMULA_ERROR.test(text)) return { problem: 'This is a spreadsheet error, not a value' };
   if (TOTAL.test(text)) return { problem: 'This row looks like a total. Remove it.' };
 
@@ -61,6 +64,7 @@ const readRow = (kind, columns, { cells, texts }) => {
       column: title,
       typed: quote(texts[index] ?? ''),
       message: messages[field],
+      legalName: values.legalName,
     }));
   return { values, problems };
 };
@@ -123,7 +127,7 @@ export const unreadable = (message) => ({ rows: [], problems: [{ message }], unr
  * Reads sheets, each `{name?, rows}`, into:
  *
  *   rows      `{sheet, row, kind, values}`, for every row without a problem
- *   problems  `{sheet, row, column, typed, message}`, as far as each applies
+ *   problems  `{sheet, row, column, typed, message, legalName}`, as far as each applies
  *   unread    the sheets and columns that hold nothing which can be imported
  */
 export const readSheets = (sheets) => {
@@ -142,8 +146,9 @@ export const readSheets = (sheets) => {
   const readings = tables.map(readTable);
   const rows = readings.flatMap((reading) => reading.rows);
   const problems = readings.flatMap((reading) => reading.problems);
-  if (rows.length + problems.length === 0)
+  if (rows.length + problems.length === 0) {
     return unreadable('There are no rows under the headings');
+  }
   const unread = filled.flatMap((sheet) =>
     isTable(sheet) ? unreadColumns(sheet) : `sheet “${sheet.name}”`,
   );

@@ -170,6 +170,27 @@ test('a newcomer joins a class only beside all of its holders', () => {
   );
 });
 
+test('the ledger’s class under another name is not added as a second class', () => {
+  const { load, refuses } = createClient();
+  const ordinary = 'Sub Inc.,Ordinary,Yes,Kim,100,2020-01-01';
+  load(HOLDINGS, common('Kim', 100));
+  refuses([HOLDINGS, ordinary], 'Class', /class of another name/);
+  assert.equal(load(HOLDINGS, ordinary, common('Kim', 100)).create, 1);
+  assert.equal(load(HOLDINGS, 'Sub Inc.,Preferred,Yes,Kim,7,2020-01-01').create, 1);
+});
+
+test('a faulty entity row is one problem, however many rows name that entity', () => {
+  const reading = readSheets([
+    { name: 'Entities', rows: grid(ENTITIES, 'Sub Inc.,Georgia') },
+    { name: 'Shares', rows: grid(HOLDINGS, common('Kim', 1), common('Lee', 1)) },
+  ]);
+  const { problems } = planImport(reading, { entities: [] }, {});
+  assert.deepEqual(
+    problems.map(({ sheet, row }) => [sheet, row]),
+    [['Entities', 2]],
+  );
+});
+
 test('a voided entry counts as nothing, but keeps its number', () => {
   const { load, shareTransactions } = createClient();
   load(HOLDINGS, common('Kim', 100));

@@ -142,7 +142,7 @@ test('one problem stops every row, and all problems can be paged through', async
   const client = await firm.addClient('Gum');
   const faulty = Array.from({ length: 101 }, (_, n) => `Entity ${n},<b>Georgia\0`);
   const preview = await upload(client, csv(ENTITIES, 'Good Ltd.,Ontario', ...faulty));
-  assert.match(preview.text, /101 problems .* 3 Jurisdiction <b>Georgia/);
+  assert.match(preview.text, /101 problems.* 3 Jurisdiction <b>Georgia/);
   assert.doesNotMatch(preview.html, /<b>|fingerprint/);
   assert.match((await portal.get(preview.link('next'))).text, /103 Jurisdiction/);
   assert.equal((await changesNothing(client, () => confirm(preview))).status, 422);

@@ -42,5 +42,11 @@ export const describeOutcome = ({ kind, values, before, isLinked, isNewClass }) 
 export const describeCell = ({ typed, field, value }) =>
   value === undefined ? typed : showValue(field, value);
 
-export const describeCounts = ({ create, update, none }) =>
-  `${formatCount(create)} new, ${formatCount(update)} changed, ${formatCount(none)} already recorded`;
+const ACTIONS = { create: 'new', update: 'changed', none: 'already recorded' };
+
+/** "1,200 new, 3 changed" */
+export const describeCounts = (counts) =>
+  Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([action, count]) => `${formatCount(count)} ${ACTIONS[action]}`)
+    .join(', ');

@@ -1,10 +1,10 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { planImport } from '../../../domain/import/plan/planImport.js';
 import { groupBy } from '../../../domain/lists.js';
 import { Refusal } from '../../../domain/refusal.js';
 import { audit } from '../auditService.js';
 import { lockClient, requireClient } from '../records/accessService.js';
 import { insertRecords, selectRecords, updateRow } from '../records/recordRows.js';
+
+const PLANNER = { filename: new URL('./planWorker.js', import.meta.url).href };
 
 const BATCH_SIZE = 2000;
 
@@ -20,10 +20,6 @@ const CLIENT_RECORDS = {
   shareTransactions: OF_LIVE_ENTITY,
 };
 
-/** Stands for everything that a preview shows, and for nothing else, such as new ids. */
-const fingerprintOf = (clientId, { outcomes }) =>
-  createHash('sha256').update(clientId).update(JSON.stringify(outcomes)).digest('hex').slice(0, 16);
-
 /** The plan for a file's `reading`, with the `fingerprint` that confirms it. */
 export const previewImport = async (tx, actor, { clientId, reading }) => {
   await requireClient(tx, actor, clientId, 'edit');
@@ -31,8 +27,7 @@ export const previewImport = async (tx, actor, { clientId, reading }) => {
   for (const [collection, condition] of Object.entries(CLIENT_RECORDS)) {
     records[collection] = await selectRecords(tx, actor, collection, condition, [clientId]);
   }
-  const plan = planImport(reading, records, { clientId, newId: randomUUID });
-  return { ...plan, fingerprint: fingerprintOf(clientId, plan) };
+  return tx.workers.documents.run({ reading, records, clientId }, PLANNER);
 };
 
 /** Each entry raises its class's version, so an entry made offline meanwhile meets a conflict. */

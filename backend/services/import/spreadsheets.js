@@ -8,7 +8,7 @@ import { Refusal } from '../../../domain/refusal.js';
 import { fileTooLarge, MAX_UPLOAD_BYTES } from '../../../domain/uploads.js';
 import { editedParts, pack, unpack } from '../documents/reading/officePackage.js';
 
-const MAX_ROWS = 100_000;
+const MAX_ROWS = 100_000 + MAX_ROWS_ABOVE_HEADER + 1;
 const MAX_CELLS = 5_000_000;
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -41,9 +41,9 @@ const delimiterOf = (text) => {
 
 const sheetsOfCsv = (bytes) => {
   const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  return [
-    { rows: parse(text, { ...CSV_OPTIONS, delimiter: delimiterOf(text), to: MAX_ROWS + 1 }) },
-  ];
+  const delimiter = delimiterOf(text);
+  if (text.split(delimiter, MAX_CELLS + 1).length > MAX_CELLS) throw tooLarge();
+  return [{ rows: parse(text, { ...CSV_OPTIONS, delimiter, to: MAX_ROWS + 1 }) }];
 };
 
 const columnNumber = (letters) =>

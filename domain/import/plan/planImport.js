@@ -1,6 +1,7 @@
 import { groupBy } from '../../lists.js';
 import { createDraft } from './draft.js';
 import { planEntities } from './entities.js';
+import { nameKey } from './names.js';
 import { planOfficers } from './officers.js';
 import { planShareholdings } from './shareholdings.js';
 
@@ -9,13 +10,21 @@ const inFileOrder = (items) =>
     ofSheet.sort((a, b) => a.row - b.row),
   );
 
+/** A row about an entity whose own row is faulty would only repeat that problem, so it waits. */
+const plannableRows = ({ rows, problems }) => {
+  const faulty = new Set(
+    problems.flatMap(({ legalName }) => (legalName ? nameKey(legalName) : [])),
+  );
+  return rows.filter(({ values: { entity } }) => !entity || !faulty.has(nameKey(entity)));
+};
+
 /**
  * What a reading would do to a client, as `createDraft` describes it. `records` holds the client's
  * live records by collection, and its deleted holders too.
  */
 export const planImport = (reading, records, { clientId, newId }) => {
   const draft = createDraft({ clientId, newId });
-  const rows = groupBy(reading.rows, ({ kind }) => kind);
+  const rows = groupBy(plannableRows(reading), ({ kind }) => kind);
 
   const entities = planEntities(draft, rows.get('entities') ?? [], records);
   if (rows.has('officers')) planOfficers(draft, rows.get('officers'), { ...records, entities });

@@ -2,45 +2,10 @@ import { END_OF_TIME } from '../../dates.js';
 import { groupBy } from '../../lists.js';
 import { invalid } from '../../refusal.js';
 import { balancesOn, ledgerProblem } from '../../shares/ledger.js';
-import { rightsOn } from '../../shares/votes.js';
+import { classFinder } from './classes.js';
 import { rowName } from './draft.js';
 import { holderFinder } from './holders.js';
-import { entityFinder, nameKey } from './names.js';
-
-// "Common" and "Common Shares" are one class. As two, they would double the entity's capital.
-const classKey = (entityId, name) =>
-  `${entityId} ${nameKey(name).replace(/ (shares?|stock)$/, '')}`;
-
-const checkRights = (shareClass, values) => {
-  const { votingRights, votesPerShare } = rightsOn(shareClass, values.asOf);
-  const source = shareClass.row ? rowName(shareClass.row) : 'The minute book';
-  if (values.votingRights !== votingRights) {
-    const rights = votingRights ? 'voting' : 'non-voting';
-    throw invalid({ votingRights: `${source} has this class as ${rights}` });
-  }
-  if (votingRights && (values.votesPerShare ?? votesPerShare) !== votesPerShare) {
-    throw invalid({ votesPerShare: `${source} has ${votesPerShare} for this class` });
-  }
-};
-
-const classFinder = (draft, shareClasses) => {
-  const classes = groupBy(shareClasses, ({ entityId, name }) => classKey(entityId, name));
-  return ({ id: entityId }, values, row) => {
-    const key = classKey(entityId, values.shareClass);
-    if (!classes.has(key)) {
-      const created = draft.create('shareClasses', {
-        ...values,
-        entityId,
-        name: values.shareClass,
-      });
-      classes.set(key, [{ ...created, row }]);
-    }
-    const [shareClass, another] = classes.get(key);
-    if (another) throw invalid({ shareClass: 'Two of the entity’s classes have this name' });
-    checkRights(shareClass, values);
-    return shareClass;
-  };
-};
+import { entityFinder } from './names.js';
 
 /** Gives each new entry the next number in its entity's ledger. */
 const sequencer = (entries) => {
@@ -62,10 +27,24 @@ const disagreement = (balance, advice) =>
     shares: `The ledger gives this holder ${balance.toLocaleString('en')} on this date. ${advice}`,
   });
 
-/** `holdings` maps each holder's id to `{row, holder, isNewlyLinked}`, for one class. */
-const planClass = (draft, { shareClass, holdings, entries, nextSequence }) => {
+/** "Ordinary" in the file may be the ledger's "Common", and would then double the capital. */
+const refuseRenamedClass = (unlistedEntries, holder, { asOf, shares }) => {
+  const ledgers = [...groupBy(unlistedEntries, ({ shareClassId }) => shareClassId).values()];
+  if (!ledgers.some((ledger) => balancesOn(ledger, asOf).get(holder.id) === shares)) return;
+  throw invalid({
+    shareClass:
+      'This holder has as many shares in a class of another name. Use that name, or if the classes differ, list both.',
+  });
+};
+
+/**
+ * `holdings` maps each holder's id to `{row, holder, isNewlyLinked}`. `entries` are the class's
+ * own, and `unlisted` are those of the entity's classes that the file does not name.
+ */
+const planClass = (draft, { shareClass, holdings, entries = [], unlisted = [], nextSequence }) => {
   const { id: shareClassId, entityId } = shareClass;
   const entriesOf = entriesByHolder(entries);
+  const unlistedEntriesOf = entriesByHolder(unlisted);
   // A newcomer may have bought from a holder whom the file leaves out, or be that holder misspelt.
   const listsEveryHolder = [...balancesOn(entries, END_OF_TIME).keys()].every((id) =>
     holdings.has(id),
@@ -83,6 +62,7 @@ const planClass = (draft, { shareClass, holdings, entries, nextSequence }) => {
       const advice = 'Record the issue or transfer in the app, or list every holder of the class.';
       throw disagreement(0, advice);
     }
+    if (shareClass.row) refuseRenamedClass(unlistedEntriesOf(holder), holder, values);
     const issue = {
       kind: 'issue',
       toHolderId: holder.id,
@@ -117,7 +97,7 @@ export const planShareholdings = (draft, rows, records) => {
   for (const row of rows) {
     draft.attempt(row, () => {
       const entity = ownerOf(row.values);
-      const shareClass = classOf(entity, row.values, row);
+      const shareClass = classOf(entity, row);
       const found = holderOf(row.values, entity);
       const holdings = holdingsByClass.get(shareClass) ?? new Map();
       const earlier = holdings.get(found.holder.id);
@@ -132,9 +112,15 @@ export const planShareholdings = (draft, rows, records) => {
 
   const counting = records.shareTransactions.filter(({ voidReason }) => !voidReason);
   const ledgers = groupBy(counting, ({ shareClassId }) => shareClassId);
+  const listedIds = new Set([...holdingsByClass.keys()].map(({ id }) => id));
+  const unlistedByEntity = groupBy(
+    counting.filter(({ shareClassId }) => !listedIds.has(shareClassId)),
+    ({ entityId }) => entityId,
+  );
   const nextSequence = sequencer(records.shareTransactions);
   for (const [shareClass, holdings] of holdingsByClass) {
-    const entries = ledgers.get(shareClass.id) ?? [];
-    planClass(draft, { shareClass, holdings, entries, nextSequence });
+    const entries = ledgers.get(shareClass.id);
+    const unlisted = unlistedByEntity.get(shareClass.entityId);
+    planClass(draft, { shareClass, holdings, entries, unlisted, nextSequence });
   }
 };
