@@ -53,7 +53,7 @@ const CacheCard = () => {
           value={t('sync.cache.bookCount', { count: books, limit: CACHED_ENTITIES })}
         />
       )}
-      {books > 0 && (
+      {isAttorney && (
         <Fact
           label={t('sync.cache.documents')}
           value={
