@@ -16,6 +16,9 @@ export const formatMonthDay = (monthDay) => formatDay(`2000-${monthDay}`, 'month
 // A moment is an ISO timestamp or milliseconds, and is shown in the device's own time zone.
 const local = (moment) => DateTime.fromJSDate(new Date(moment)).setLocale('en');
 
+/** The day of a moment: "14 March 2011". */
+export const formatLocalDate = (moment) => formatDate(local(moment).toISODate());
+
 const daysAgo = (moment) =>
   Math.round(DateTime.now().startOf('day').diff(local(moment).startOf('day'), 'days').days);
 

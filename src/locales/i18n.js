@@ -2,6 +2,7 @@ import { createInstance } from 'i18next';
 import account from './en/account.json';
 import common from './en/common.json';
 import compare from './en/compare.json';
+import diagram from './en/diagram.json';
 import documents from './en/documents.json';
 import records from './en/records.json';
 import shares from './en/shares.json';
@@ -12,6 +13,7 @@ const english = {
   account,
   common,
   compare,
+  diagram,
   documents,
   records,
   shares,

@@ -1,4 +1,5 @@
 import ClientsScreen from '../screens/clients/ClientsScreen.js';
+import DiagramScreen from '../screens/diagram/DiagramScreen.js';
 import DocumentScreen from '../screens/documents/DocumentScreen.js';
 import EntitiesScreen from '../screens/entities/EntitiesScreen.js';
 
@@ -9,6 +10,7 @@ export default {
   routes: [
     { name: 'Clients', path: 'clients', component: ClientsScreen },
     { name: 'Entities', path: 'clients/:clientId/:entityId?/:section?', component: EntitiesScreen },
+    { name: 'Diagram', path: 'diagram/:clientId/:entityId', component: DiagramScreen },
     { name: 'Document', path: 'documents/:entityId/:documentId', component: DocumentScreen },
   ],
 };

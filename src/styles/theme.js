@@ -45,6 +45,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { control: 8, listCard: 10, card: 12, modal: 16, pill: 999 };
 
 export const type = {
+  figure: { fontSize: 34, lineHeight: 40, fontWeight: '600' },
   display: { fontSize: 24, lineHeight: 30, fontWeight: '600' },
   title: { fontSize: 20, lineHeight: 26, fontWeight: '600' },
   heading: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
