@@ -14,6 +14,7 @@ import imports from './routes/import.js';
 import portal from './routes/portal.js';
 import records from './routes/records.js';
 import rooms from './routes/rooms.js';
+import search from './routes/search.js';
 import tasks from './routes/tasks.js';
 
 /** `context` holds settings, database, mail, files and workers. Handlers read it as `req.context`. */
@@ -40,6 +41,7 @@ export const createApp = (context, extraRouters) => {
   app.use(records);
   app.use(rooms);
   app.use(comparisons);
+  app.use(search);
   app.use(tasks);
   app.use(desktop);
   app.use(auth);

@@ -1,21 +1,27 @@
 import { createInstance } from 'i18next';
 import account from './en/account.json';
+import bookPdf from './en/bookPdf.json';
 import common from './en/common.json';
 import compare from './en/compare.json';
 import diagram from './en/diagram.json';
+import deadlines from './en/deadlines.json';
 import documents from './en/documents.json';
 import records from './en/records.json';
+import search from './en/search.json';
 import shares from './en/shares.json';
 import sync from './en/sync.json';
 import tasks from './en/tasks.json';
 
 const english = {
   account,
+  bookPdf,
   common,
   compare,
   diagram,
+  deadlines,
   documents,
   records,
+  search,
   shares,
   sync,
   tasks,

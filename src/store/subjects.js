@@ -1,3 +1,4 @@
+import { DEADLINE_SNAPSHOTS } from './records/deadlineSnapshots.js';
 import { RECORD_CHANGES } from './records/recordChanges.js';
 import { RECORD_SNAPSHOTS } from './records/recordSnapshots.js';
 import { TASK_CHANGES } from './tasks/taskChanges.js';
@@ -16,6 +17,7 @@ import { TASK_SNAPSHOTS } from './tasks/taskSnapshots.js';
  */
 export const SNAPSHOT_KINDS = {
   ...RECORD_SNAPSHOTS,
+  ...DEADLINE_SNAPSHOTS,
   ...TASK_SNAPSHOTS,
 };
 

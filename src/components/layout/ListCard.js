@@ -9,7 +9,7 @@ import Touchable from '../basics/Touchable.js';
  * A row of a list, with the navy stripe. `badges` follow the title, `aside` is a word at the right,
  * and `action` is a button of its own beside the part that is tapped.
  */
-const ListCard = ({ title, detail, icon, badges, aside, action, onPress, ...look }) => {
+const ListCard = ({ title, detail, icon, badges, aside, action, onPress, children, ...look }) => {
   const { selected, overdue, compact } = look;
   const [large, small] = compact ? ['label', 'caption'] : ['heading', 'body'];
   const Body = onPress ? Touchable : View;
@@ -37,6 +37,7 @@ const ListCard = ({ title, detail, icon, badges, aside, action, onPress, ...look
               </Text>
             )}
           </View>
+          {children}
         </View>
       </Body>
       {action && <View style={styles.action}>{action}</View>}
