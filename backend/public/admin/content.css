@@ -133,6 +133,12 @@ small {
   }
 }
 
+.inline-facts {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px 24px;
+}
+
 .badge,
 .notice,
 .marker {
