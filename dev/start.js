@@ -64,7 +64,7 @@ await loadSampleFirm(context);
 const backend = await serve(await listen(settings), context, [inboxRoute(mail.inbox)]);
 
 const apiKey = await sampleApiKey(context, path.join(DATA_DIR, 'api-key'));
-const desktop = connectDesktop(`http://${HOST}:${PORT}`, apiKey);
+const desktop = connectDesktop(settings.publicUrl, apiKey);
 const log = (news) => console.log(`Desktop stand-in: ${news}`);
 await handOverSampleSteps(desktop).catch(({ message }) => log(message));
 const stopDesktop = acknowledgeDecisions(desktop, { log });

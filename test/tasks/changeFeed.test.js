@@ -60,6 +60,25 @@ test('the feed tells what a tablet changed, with the record and its references',
   assert.deepEqual((await poll()).items, []);
 });
 
+test('a data room’s documents are neither in the feed nor open to linking', async () => {
+  const { add, attorney, client, desktop, poll } = await followedFirm();
+  const source = await add.document(desktop.entity);
+  const room = await attorney.api.post('/rooms', {
+    id: randomUUID(),
+    clientId: client.id,
+    name: 'Deal',
+    expiresOn: null,
+  });
+  const shared = { sourceDocumentId: source.id, audience: 'everyone' };
+  const { documentId: id } = await attorney.api.post(`/rooms/${room.id}/documents`, shared);
+
+  assert.deepEqual(
+    (await poll()).items.map(({ record }) => record.id),
+    [source.id],
+  );
+  assert.equal((await desktop.api.send('PUT', '/documents/copy/link', { id })).status, 404);
+});
+
 test('a change that commits late is not skipped, and does not hold up later ones', async () => {
   const { add, addHolders, poll } = await followedFirm();
   await addHolders(['Slow'], async () => {

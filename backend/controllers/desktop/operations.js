@@ -92,7 +92,7 @@ export const OPERATIONS = [
     body: z.strictObject({
       authorName: requiredText(),
       text: requiredText(MAX_TEXT_LENGTH),
-      at: moment.transform((time) => new Date(time)).optional(),
+      at: moment.pipe(z.coerce.date().min(0, 'Use a time after 1970')).optional(),
     }),
     ...actingOn(steps, putComment),
   },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Button from '../../components/basics/Button.js';
@@ -28,15 +28,13 @@ const Decision = ({ step, version, ...form }) => {
   );
 };
 
-const Part = ({ style, children }) => (
+const Part = (props) => (
   <ScrollView
     tabIndex={0}
     keyboardShouldPersistTaps="handled"
-    style={style}
     contentContainerStyle={styles.content}
-  >
-    {children}
-  </ScrollView>
+    {...props}
+  />
 );
 
 /** A task's details, comments and decision: beside the document, or beneath it on a narrow screen. */
@@ -44,6 +42,7 @@ const TaskPanel = ({ step, ...decision }) => {
   const { t } = useTranslation();
   const { isWide, isPhone } = useLayout();
   const [isUnfolded, setUnfolded] = useState(false);
+  const thread = useRef(null);
   const isBrief = isPhone && !isUnfolded;
   const layout = (isWide && beside) || (isPhone ? folding : beneath);
 
@@ -60,12 +59,17 @@ const TaskPanel = ({ step, ...decision }) => {
         />
       )}
       {!isBrief && (
-        <Part style={layout.details}>
+        <Part ref={thread} style={layout.details}>
           <TaskDetails step={step} />
         </Part>
       )}
       <Part style={layout.decision}>
-        <Decision step={step} isBrief={isBrief} {...decision} />
+        <Decision
+          step={step}
+          isBrief={isBrief}
+          onCommented={() => thread.current?.scrollToEnd()}
+          {...decision}
+        />
       </Part>
     </View>
   );

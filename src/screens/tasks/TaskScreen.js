@@ -74,7 +74,7 @@ const Review = ({ step, snapshot, onShow }) => {
       actions={actions}
     >
       <View style={[common.fill, isWide && styles.sideBySide]}>
-        <TaskDocument document={document} version={version} />
+        <TaskDocument key={fileVersion} document={document} version={version} />
         <TaskPanel
           step={step}
           version={version}

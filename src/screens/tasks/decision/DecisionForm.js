@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { DECISIONS, needsComment } from '../../../../domain/workflow.js';
 import Button from '../../../components/basics/Button.js';
 import Notice from '../../../components/basics/Notice.js';
@@ -11,6 +12,8 @@ import { useDevice } from '../../../hooks/useDevice.js';
 import { useToast } from '../../../hooks/useToast.js';
 import { ruleText } from '../../../locales/errorText.js';
 import { commentOnTask, decideTask } from '../../../services/tasks/taskCommands.js';
+import common from '../../../styles/common.js';
+import { space } from '../../../styles/theme.js';
 import { useCommentDraft } from './useCommentDraft.js';
 import { useIsUnreadable } from './useIsUnreadable.js';
 
@@ -24,7 +27,8 @@ const RefusalNotice = ({ refused: { refusal, fileVersion } }) => {
 };
 
 /** `isBrief` leaves out the comment box until a decision is chosen, to make room for the document. */
-const DecisionForm = ({ step, version, refused, isBrief, onReadLatest, onDecided }) => {
+const DecisionForm = ({ step, version, refused, isBrief, ...events }) => {
+  const { onReadLatest, onCommented, onDecided } = events;
   const { t } = useTranslation();
   const device = useDevice();
   const toast = useToast();
@@ -48,25 +52,8 @@ const DecisionForm = ({ step, version, refused, isBrief, onReadLatest, onDecided
   const [post, isPosting] = useAction(async () => {
     await commentOnTask(device, step, comment);
     setComment('');
+    onCommented();
   });
-
-  const mainAction = () => {
-    if (isOutdated) return { label: t('tasks.readVersion', latest), onPress: onReadLatest };
-    if (hasComment && !decision) {
-      return {
-        label: t('tasks.commentOnly'),
-        variant: 'secondary',
-        busy: isPosting,
-        onPress: post,
-      };
-    }
-    return {
-      label: t('tasks.submit', { context: step.source }),
-      disabled: !isComplete || isUnreadable,
-      busy: isSubmitting,
-      onPress: submit,
-    };
-  };
 
   return (
     <>
@@ -74,9 +61,21 @@ const DecisionForm = ({ step, version, refused, isBrief, onReadLatest, onDecided
       {refused && !isOutdated && <RefusalNotice refused={refused} />}
       {isUnreadable && <Notice icon="cloud-off-outline" message={t('tasks.notDownloaded')} />}
       {!isBrief && (
-        <Text variant="heading" level={2}>
-          {t('tasks.yourDecision')}
-        </Text>
+        <View style={common.row}>
+          <Text variant="heading" level={2} style={common.fill}>
+            {t('tasks.yourDecision')}
+          </Text>
+          {hasComment && (
+            <Button
+              label={t('tasks.commentOnly')}
+              icon="comment-outline"
+              variant="plain"
+              busy={isPosting}
+              style={styles.inHeading}
+              onPress={post}
+            />
+          )}
+        </View>
       )}
       <Segmented
         label={t('tasks.yourDecision')}
@@ -93,9 +92,25 @@ const DecisionForm = ({ step, version, refused, isBrief, onReadLatest, onDecided
           onChangeText={setComment}
         />
       )}
-      {(showsComment || isOutdated) && <Button variant="primary" {...mainAction()} />}
+      {isOutdated && (
+        <Button label={t('tasks.readVersion', latest)} variant="primary" onPress={onReadLatest} />
+      )}
+      {showsComment && !isOutdated && (
+        <Button
+          label={t('tasks.submit', { context: step.source })}
+          variant="primary"
+          disabled={!isComplete || isUnreadable}
+          busy={isSubmitting}
+          onPress={submit}
+        />
+      )}
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  // It takes up no height, so the comment box stays still when the first letter brings it in.
+  inHeading: { marginVertical: -space.md, paddingHorizontal: 0 },
+});
 
 export default DecisionForm;
