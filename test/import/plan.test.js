@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { soundsLikeEntity } from '../../domain/import/plan/names.js';
 import { planImport } from '../../domain/import/plan/planImport.js';
 import { readSheets } from '../../domain/import/readSheets.js';
 import { ENTITIES, grid, HOLDINGS, OFFICERS } from './sheets.js';
@@ -105,6 +106,17 @@ test('a holder is linked to the entity of its name, and is one holder across ent
     ],
   );
   assert.equal(holders[0].id, entities[0].id);
+});
+
+test('a holder with no stated type is an entity only if its name says so', () => {
+  const entities = [
+    'Aliso, S.A. de C.V.',
+    'Olcha Sp. z o.o.',
+    'Alder Corporation II',
+    'Ito Family Trust',
+  ];
+  const people = ['Ab Jansen', 'Vince Incandela', 'Teresa Sosa'];
+  assert.deepEqual([...entities, ...people].filter(soundsLikeEntity), entities);
 });
 
 test('a name that fits two is refused, until its jurisdiction picks one', () => {

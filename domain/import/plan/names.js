@@ -12,21 +12,29 @@ export const nameKey = (name) =>
     .replace(/[\s,\-‑–—]+/g, ' ')
     .trim();
 
-const LEGAL_FORM =
-  /( (inc|incorporated|corp|corporation|co|company|ltd|limited|ltee|llc|llp|lp|plc|ulc|pty|pte|gmbh|ag|sarl|sas|sa|spa|srl|bv|nv|ab|oy|ltda))+$/;
-const INSTITUTION =
-  /\b(trust|fund|foundation|holdings?|partners|partnership|capital|ventures|investments|group|bank|plan|estate of)\b/;
+const anyOf = (words) => `(${words.split(/,\s+/).join('|')})`;
+
+// A long form marks an entity anywhere in a name, and a short one only at its end.
+const LONG_FORMS = `inc, incorporated, corp, corporation, company, ltd, limited, ltee, ltda, limitada,
+  llc, llp, plc, ulc, gmbh, sarl`;
+const SHORT_FORMS = `co, lp, pty, pte, ag, kg, mbh, sa, sas, sl, slu, spa, srl, sprl, bv, bvba, nv, cv,
+  ab, as, a/s, aps, oy, kft, sro, oo, kk, bhd, fze`;
+const INSTITUTIONS = `trust, fund, foundation, holding, holdings, partners, partnership, capital,
+  ventures, investments, enterprises, group, bank, plan, estate of`;
+
+const LEGAL_FORM = new RegExp(`( ${anyOf(`${LONG_FORMS}, ${SHORT_FORMS}`)})+$`);
+const INSTITUTION = new RegExp(`\\b${anyOf(`${LONG_FORMS}, ${INSTITUTIONS}`)}\\b`);
 
 /** A name's key without its "Ltd." or "Inc.". */
 export const stemKey = (name) => nameKey(name).replace(LEGAL_FORM, '');
 
-const SHORT_FORMS = { limited: 'ltd', incorporated: 'inc', corporation: 'corp', company: 'co' };
+const ABBREVIATIONS = { limited: 'ltd', incorporated: 'inc', corporation: 'corp', company: 'co' };
 
 /** A name's key in which "Limited" and "Ltd." are the same. */
 export const shortKey = (name) =>
   nameKey(name).replace(
     /\b(limited|incorporated|corporation|company)\b/g,
-    (word) => SHORT_FORMS[word],
+    (word) => ABBREVIATIONS[word],
   );
 
 export const soundsLikeEntity = (name) =>
