@@ -11,6 +11,7 @@ import { CLIENTS } from './clients.js';
 import { addPaper, fillMinuteBook } from './minuteBooks.js';
 import { boardMinutes, portLease } from './papers.js';
 import { createPeople, LOGINS } from './people.js';
+import { addSampleRoom } from './room.js';
 
 const addShareCapital = async (tx, actor, clientId, plans, entities) => {
   const holderIds = new Map();
@@ -93,6 +94,7 @@ const createSample = async (tx) => {
     clients[key] = { ...client, entities: await addGroup(tx, attorney, client.id, plans) };
   }
   await addDealPapers(tx, attorney, clients.harrowgate.entities.marine);
+  await addSampleRoom(tx, { attorney, clients });
 
   return { firm, users, attorney, clients };
 };

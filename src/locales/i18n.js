@@ -7,6 +7,7 @@ import diagram from './en/diagram.json';
 import deadlines from './en/deadlines.json';
 import documents from './en/documents.json';
 import records from './en/records.json';
+import rooms from './en/rooms.json';
 import search from './en/search.json';
 import shares from './en/shares.json';
 import sync from './en/sync.json';
@@ -21,11 +22,12 @@ const english = {
   deadlines,
   documents,
   records,
+  rooms,
   search,
   shares,
   sync,
   tasks,
-  changes: { ...records.changes, ...tasks.changes },
+  changes: { ...records.changes, ...tasks.changes, ...rooms.changes },
 };
 
 const i18n = createInstance({

@@ -1,6 +1,8 @@
 import { DEADLINE_SNAPSHOTS } from './records/deadlineSnapshots.js';
 import { RECORD_CHANGES } from './records/recordChanges.js';
 import { RECORD_SNAPSHOTS } from './records/recordSnapshots.js';
+import { ROOM_CHANGES } from './rooms/roomChanges.js';
+import { ROOM_SNAPSHOTS } from './rooms/roomSnapshots.js';
 import { TASK_CHANGES } from './tasks/taskChanges.js';
 import { TASK_SNAPSHOTS } from './tasks/taskSnapshots.js';
 
@@ -19,6 +21,7 @@ export const SNAPSHOT_KINDS = {
   ...RECORD_SNAPSHOTS,
   ...DEADLINE_SNAPSHOTS,
   ...TASK_SNAPSHOTS,
+  ...ROOM_SNAPSHOTS,
 };
 
 /**
@@ -35,4 +38,5 @@ export const SNAPSHOT_KINDS = {
 export const CHANGE_TYPES = {
   ...RECORD_CHANGES,
   ...TASK_CHANGES,
+  ...ROOM_CHANGES,
 };

@@ -40,6 +40,15 @@ export const tones = {
 /** For parts of a whole, in order of size. */
 export const series = [colors.navy, '#3B82F6', '#94A3B8', '#0F766E', '#B45309', '#CBD5E1'];
 
+/** For a grid of counts, from none to the most. */
+export const shades = [
+  { background: colors.page, text: colors.textSecondary },
+  { background: '#E4ECF8', text: colors.text },
+  { background: '#C3D4EC', text: colors.text },
+  { background: '#4A6C9B', text: colors.onNavy },
+  { background: colors.navy, text: colors.onNavy },
+];
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radius = { control: 8, listCard: 10, card: 12, modal: 16, pill: 999 };
