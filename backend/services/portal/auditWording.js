@@ -79,7 +79,7 @@ const FORMATS = {
 };
 
 // Bookkeeping, and what the event's other columns already say.
-const UNSHOWN = /^(id|at|sequence|earlierVotes|roomId|.+At)$/;
+const UNSHOWN = /^(id|at|sequence|earlierVotes|externalRef|roomId|.+At)$/;
 
 const isShown = (field) => !UNSHOWN.test(field) && (field in REFERENCES || !field.endsWith('Id'));
 
@@ -110,9 +110,9 @@ const formatValue = (field, value, namingOf) => {
 };
 
 // A class keeps the date of a change to its votes as the end of the rights before it.
-const describeChanges = ({ recordId, before, after }, namingOf) =>
+const describeChanges = ({ before, after }, namingOf) =>
   Object.entries({ ...after, votesChangeOn: after?.earlierVotes?.at(-1)?.before })
-    .filter(([field, value]) => isShown(field) && value !== recordId)
+    .filter(([field]) => isShown(field))
     .filter(([field, value]) => (before ? before[field] !== value : !isBlank(value)))
     .map(([field, value]) => ({
       label: labelOf(field.replace(/Id$/, '')),

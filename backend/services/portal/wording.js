@@ -16,7 +16,6 @@ const LABELS = new Map([
   ['startOn', 'Start date'],
   ['endOn', 'End date'],
   ['ref', 'Desktop reference'],
-  ['externalRef', 'Desktop reference'],
 ]);
 
 /** "changes_requested" and "legalName" become "Changes requested" and "Legal name". */
