@@ -54,6 +54,11 @@ export const ownershipOn = ({ entities, holders, shareClasses, shareTransactions
     return stakesInEntity(id, capTableOn(book, date), partyIds);
   });
 
+  // A pending entry can name a holder that a colleague has just deleted.
+  for (const { holderId: id } of stakes) {
+    if (!parties.has(id)) parties.set(id, { id, kind: 'outside', name: '—' });
+  }
+
   const byHolder = groupBy(stakes, (stake) => stake.holderId);
   const byEntity = groupBy(stakes, (stake) => stake.entityId);
   const stakesIn = (entityId) => byEntity.get(entityId) ?? [];

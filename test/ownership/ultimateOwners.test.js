@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { structureOf } from '../../dev/structures.js';
 import { interestIn } from '../../domain/ownership/interest.js';
 import { ownershipOn } from '../../domain/ownership/stakes.js';
@@ -32,6 +32,18 @@ test('owners are traced up to people, and to where the records end', () => {
     'Other client’s (elsewhere) 10.00%',
   ]);
   assert.deepEqual(ownersOf(structure, 'Trust'), []);
+});
+
+test('a holder that is missing from the snapshot keeps its share', () => {
+  const structure = structureOf([
+    ['Ms Ash', 'Opco', 1],
+    ['Mr Gone', 'Opco', 1],
+  ]);
+  structure.holders.pop();
+  assert.deepEqual(ownersOf(structure, 'Opco'), [
+    'Ms Ash (person) 50.00%',
+    'Mr Gone (outside) 50.00%',
+  ]);
 });
 
 test('a closed loop is one owner, and what it wholly owns is not part of it', () => {

@@ -2,7 +2,7 @@ import { groupBy, indexById } from '../../lists.js';
 import { hasVotes } from '../../ownership/stakes.js';
 import { boxFor, CORNER, FONTS } from '../metrics.js';
 import { pathMark, polygon, polyline, roundedRectangle, textBlock, textMark } from './marks.js';
-import { insetAtMiddle, outlineDash, OUTLINES } from './outlines.js';
+import { OUTLINES } from './outlines.js';
 
 const ARROW = { length: 7, halfWidth: 3.5 };
 const STROKES = { line: 1.2, lit: 2.2, casing: 5, selected: 3 };
@@ -21,10 +21,11 @@ export const lineStyle = (kind, palette) => ({
 const heading = (from, to) => [Math.sign(to.x - from.x), Math.sign(to.y - from.y)];
 
 // The layout ends a line on a box's bounding rectangle, which a slanted side lies inside.
-const onOutline = (end, neighbour, box) => [
-  end.x + heading(neighbour, end)[0] * insetAtMiddle(box.type, CORNER),
-  end.y,
-];
+const onOutline = (end, neighbour, box) => {
+  const [inward] = heading(neighbour, end);
+  const inset = inward && OUTLINES[box.type].insetAt(box, CORNER, end.y - box.y);
+  return [end.x + inward * inset, end.y];
+};
 
 const connectorFor = ({ holderId, entityId, points }, boxes) => {
   const [dx, dy] = heading(points.at(-2), points.at(-1));
@@ -38,22 +39,28 @@ const connectorFor = ({ holderId, entityId, points }, boxes) => {
   };
 };
 
+const together = (edges, part) => edges.map((edge) => edge[part]).join('');
+
+// Lines that look alike are one path, so that a shared trunk is painted once and no darker.
+const drawLines = (edges, palette, emphasis) =>
+  [...groupBy(edges, edgeKind)].flatMap(([kind, alike]) => {
+    const style = { ...lineStyle(kind, palette), ...emphasis };
+    return [
+      pathMark(together(alike, 'line'), style),
+      pathMark(together(alike, 'arrow'), { fill: style.stroke }),
+    ];
+  });
+
 // A casing in the paper's colour breaks other holders' lines, so a crossing never reads as a join.
-const drawHoldersLines = (edges, palette) => [
-  pathMark(edges.map(({ line }) => line).join(''), {
-    stroke: palette.paper,
-    strokeWidth: STROKES.casing,
-  }),
-  ...[...edges]
-    .sort((a, b) => a.isLit - b.isLit)
-    .flatMap((edge) => {
-      const style = {
-        ...lineStyle(edgeKind(edge), palette),
-        ...(edge.isLit && { stroke: palette.highlight, strokeWidth: STROKES.lit }),
-      };
-      return [pathMark(edge.line, style), pathMark(edge.arrow, { fill: style.stroke })];
-    }),
-];
+const drawHoldersLines = (edges, palette) => {
+  const lit = edges.filter((edge) => edge.isLit);
+  const unlit = edges.filter((edge) => !edge.isLit);
+  return [
+    pathMark(together(edges, 'line'), { stroke: palette.paper, strokeWidth: STROKES.casing }),
+    ...drawLines(unlit, palette),
+    ...drawLines(lit, palette, { stroke: palette.highlight, strokeWidth: STROKES.lit }),
+  ];
+};
 
 const drawLabel = ({ label, circular, isLit }, palette) => [
   pathMark(roundedRectangle(label, label.height / 2), {
@@ -84,11 +91,11 @@ const drawBox = (box, { isRoot, isSelected }, palette) => {
     [noteLines, style(FONTS.detail, palette.caution, true)],
   ];
   return [
-    pathMark(OUTLINES[box.type](box, CORNER), {
+    pathMark(OUTLINES[box.type].path(box, CORNER), {
       fill: isRoot ? palette.ink : palette.paper,
       stroke: isSelected ? palette.highlight : palette.ink,
       strokeWidth: isSelected ? STROKES.selected : STROKES.line,
-      dash: outlineDash(box.type),
+      dash: OUTLINES[box.type].dash,
     }),
     ...textBlock(paragraphs, box.x + box.width / 2, box.y + (box.height - textHeight) / 2).marks,
   ];

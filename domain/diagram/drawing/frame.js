@@ -1,13 +1,16 @@
 import { textWidth, wrap } from '../metrics.js';
 import { edgeKind, lineStyle } from './chart.js';
 import { pathMark, textBlock, textMark } from './marks.js';
-import { outlineDash, OUTLINES } from './outlines.js';
+import { OUTLINES } from './outlines.js';
 
 const TITLE = { size: 18, lineHeight: 23, bold: true };
 const BODY = { size: 10.5, lineHeight: 16 };
+const FIGURE = { ...BODY, bold: true, anchor: 'end' };
 const SMALL = { size: 8.5, lineHeight: 13 };
 const SAMPLE = { width: 24, height: 12, cut: 4, gap: 6 };
 const GAP = 8;
+const FIGURE_WIDTH = 44;
+const DETAIL_COLUMN = 300;
 
 const paragraph = (text, style, width) => [wrap(text, style, width), style];
 
@@ -31,9 +34,9 @@ export const legendOf = ({ boxes, edges }, palette) => [
     .map((type) => ({
       key: type,
       sampleAt: (x, y) =>
-        pathMark(OUTLINES[type]({ ...SAMPLE, x, y }, SAMPLE.cut), {
+        pathMark(OUTLINES[type].path({ ...SAMPLE, x, y }, SAMPLE.cut), {
           stroke: palette.ink,
-          dash: outlineDash(type),
+          dash: OUTLINES[type].dash,
         }),
     })),
   ...['nonVoting', 'circular']
@@ -59,18 +62,39 @@ const drawLegend = ({ diagram, palette, say }, width, top) => {
   return { marks, bottom: y + SMALL.lineHeight };
 };
 
-/** The `findings`, each `{text, bold?}`, and under a rule the legend and the `notes`. */
-export const drawFooter = (paper, width) => {
-  const { palette } = paper;
-  const finding = ({ text, bold }) => paragraph(text, { ...BODY, fill: palette.ink, bold }, width);
-  const note = (text) => paragraph(text, { ...SMALL, fill: palette.muted }, width);
-
-  const findings = textBlock(paper.findings.map(finding), 0, 0);
-  const divider = rule(findings.bottom + GAP, width, palette.rule);
-  const legend = drawLegend(paper, width, findings.bottom + 2 * GAP);
-  const notes = textBlock(paper.notes.map(note), 0, legend.bottom + GAP / 2);
+const drawRow = ({ figure, title, detail }, palette, width, top) => {
+  const titleAt = FIGURE_WIDTH + 2 * GAP;
+  const detailAt = Math.min(width / 2, DETAIL_COLUMN);
+  const cell = (text, fill, from, to) =>
+    textBlock([paragraph(text, { ...BODY, fill }, to - from)], from, top);
+  const cells = [
+    textBlock([[[figure], { ...FIGURE, fill: palette.ink }]], FIGURE_WIDTH, top),
+    cell(title, palette.ink, titleAt, detailAt - GAP),
+    cell(detail, palette.muted, detailAt, width),
+  ];
   return {
-    marks: [...findings.marks, divider, ...legend.marks, ...notes.marks],
-    height: notes.bottom,
+    marks: cells.flatMap(({ marks }) => marks),
+    bottom: Math.max(...cells.map(({ bottom }) => bottom)),
   };
+};
+
+/** The `tables`, each `{heading, rows}`, and under a rule the legend and the `notes`. */
+export const drawFooter = (paper, width) => {
+  const { tables, notes, palette } = paper;
+  const marks = [];
+  let height = 0;
+  const add = (part) => {
+    marks.push(...part.marks);
+    height = part.bottom;
+  };
+
+  for (const { heading, rows } of tables) {
+    add(textBlock([[[heading], { ...BODY, fill: palette.ink, bold: true }]], 0, height + GAP));
+    for (const row of rows) add(drawRow(row, palette, width, height));
+  }
+  marks.push(rule(height + GAP, width, palette.rule));
+  add(drawLegend(paper, width, height + 2 * GAP));
+  const smallPrint = notes.map((note) => paragraph(note, { ...SMALL, fill: palette.muted }, width));
+  add(textBlock(smallPrint, 0, height + GAP / 2));
+  return { marks, height };
 };

@@ -13,10 +13,18 @@ export const pathMark = (d, { fill, stroke, strokeWidth = 1, dash }) => ({
   dash,
 });
 
+const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\u0590-\u08ff]/u;
+
+// Without an embedding, the full stop that ends an Arabic name would stand at its beginning.
+const printable = (text) => {
+  const plain = text.replace(/[\p{Cc}\p{Cs}\ufffe\uffff]/gu, ' ');
+  return STARTS_RIGHT_TO_LEFT.test(plain) ? `\u202b${plain}\u202c` : plain;
+};
+
 /** One line of text whose top is at `y`. The mark's own `y` is its baseline. */
 export const textMark = (text, x, y, { size, lineHeight, fill, bold, anchor = 'start' }) => ({
   kind: 'text',
-  text: text.replace(/[\p{Cc}\p{Cs}\ufffe\uffff]/gu, ' '),
+  text: printable(text),
   x,
   y: y + lineHeight / 2 + size * 0.35,
   size,
@@ -24,6 +32,9 @@ export const textMark = (text, x, y, { size, lineHeight, fill, bold, anchor = 's
   bold,
   anchor,
 });
+
+export const leftOf = ({ x, anchor }, width) =>
+  x - width * { start: 0, middle: 0.5, end: 1 }[anchor];
 
 /** Paragraphs of `[lines, style]`, one under another from `top`. */
 export const textBlock = (paragraphs, x, top) => {

@@ -1,40 +1,48 @@
 import { polygon, roundedRectangle } from './marks.js';
 
-/** A symmetric outline, from the `[inset, y]` of each corner down its side. */
-const mirrored = ({ x, y, width }, side) =>
-  polygon([
-    ...side.map(([inset, down]) => [x + width - inset, y + down]),
-    ...side.map(([inset, down]) => [x + inset, y + down]).reverse(),
-  ]);
+// An outline cuts in from its box's sides by at most `cut`. `path` draws it, and `insetAt` says how
+// far inside the box it lies at a distance `down` from the top.
 
-const rectangle = (box, cut) => roundedRectangle(box, cut / 7);
+const rounded = (radiusInCuts, dash) => ({
+  path: (box, cut) => roundedRectangle(box, cut * radiusInCuts),
+  insetAt: () => 0,
+  dash,
+});
 
-/** Each type's path within its box, cutting in from the sides by at most `cut`. */
+/** `side(height, cut)` gives the `[inset, down]` of each corner, which the other side mirrors. */
+const angular = (side) => ({
+  path: ({ x, y, width, height }, cut) => {
+    const corners = side(height, cut);
+    return polygon([
+      ...corners.map(([inset, down]) => [x + width - inset, y + down]),
+      ...corners.map(([inset, down]) => [x + inset, y + down]).reverse(),
+    ]);
+  },
+  insetAt: ({ height }, cut, down) => {
+    const corners = side(height, cut);
+    const next = corners.findIndex((corner, index) => index > 0 && corner[1] >= down);
+    const [[fromInset, from], [toInset, to]] = corners.slice(next - 1);
+    return fromInset + ((toInset - fromInset) * (down - from)) / (to - from);
+  },
+});
+
 export const OUTLINES = {
-  corporation: rectangle,
-  LLC: (box, cut) => roundedRectangle(box, cut * 1.5),
-  partnership: (box, cut) =>
-    mirrored(box, [
-      [cut, 0],
-      [0, box.height],
-    ]),
-  trust: (box, cut) =>
-    mirrored(box, [
-      [cut, 0],
-      [0, box.height / 2],
-      [cut, box.height],
-    ]),
-  other: (box, cut) =>
-    mirrored(box, [
-      [cut * 0.75, 0],
-      [0, cut * 0.75],
-      [0, box.height - cut * 0.75],
-      [cut * 0.75, box.height],
-    ]),
-  elsewhere: rectangle,
+  corporation: rounded(0.125),
+  LLC: rounded(1.25),
+  partnership: angular((height, cut) => [
+    [cut, 0],
+    [0, height],
+  ]),
+  trust: angular((height, cut) => [
+    [cut, 0],
+    [0, height / 2],
+    [cut, height],
+  ]),
+  other: angular((height, cut) => [
+    [cut * 0.75, 0],
+    [0, cut * 0.75],
+    [0, height - cut * 0.75],
+    [cut * 0.75, height],
+  ]),
+  elsewhere: rounded(0.125, [3, 2]),
 };
-
-export const outlineDash = (type) => (type === 'elsewhere' ? [3, 2] : undefined);
-
-/** How far inside its box an outline is, half-way down the side. */
-export const insetAtMiddle = (type, cut) => (type === 'partnership' ? cut / 2 : 0);

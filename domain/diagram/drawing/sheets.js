@@ -3,7 +3,7 @@ import { FONTS } from '../metrics.js';
 import { drawChart } from './chart.js';
 import { drawFooter, drawHeader } from './frame.js';
 
-// A paper is what goes to the client: {diagram, title, subtitle, findings, notes, palette, say}.
+// A paper is what goes to the client: {diagram, title, subtitle, tables, notes, palette, say}.
 // A sheet is one page or image of it: {width, height, background, layers}. Each layer's marks are
 // scaled by `scale`, moved to `x` and `y`, and cut to the sheet's rectangle `clip` if there is one.
 
@@ -72,13 +72,14 @@ export const imageOf = (paper) => {
   };
 };
 
-// A4 to A0 in points, each on its side and then upright.
+// A4 to 2A0 in points, each on its side and then upright.
 const PAGE_SIZES = [
   [842, 595],
   [1191, 842],
   [1684, 1191],
   [2384, 1684],
   [3370, 2384],
+  [4768, 3370],
 ].flatMap(([long, short]) => [
   { width: long, height: short },
   { width: short, height: long },
@@ -115,7 +116,7 @@ const continuedPages = (paper) => {
   );
 };
 
-/** The smallest page that keeps the text legible or, past A0, as many pages as it takes. */
+/** The smallest page that keeps the text legible or, past the largest, as many pages as it takes. */
 export const pagesOf = (paper) => {
   for (const { width, height } of PAGE_SIZES) {
     const frame = frameFor(paper, width);

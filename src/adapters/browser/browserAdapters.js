@@ -1,3 +1,4 @@
+import { Text as SvgText } from 'react-native-svg';
 import { createPicker } from '../picker.js';
 import { database, secrets } from './database.js';
 import { instances, lifecycle, network } from './environment.js';
@@ -22,6 +23,7 @@ export const browserAdapters = {
   print,
   images,
   PdfView,
+  SvgText,
   picker: createPicker((asset) => asset.file),
   // Crashlytics has no browser SDK, so nothing leaves the page.
   crashes: { report: (code, error) => console.warn(code, error ?? '') },

@@ -13,6 +13,7 @@ import PdfView from './PdfView.js';
 import { secrets } from './secrets.js';
 import { sharing } from './sharing.js';
 import { createSingleInstance } from './singleInstance.js';
+import SvgText from './SvgText.js';
 import { transport } from './transport.js';
 
 const unsubscriber = (subscription) => () => subscription.remove();
@@ -46,6 +47,7 @@ export const createNativeAdapters = (serverUrl) => ({
   print,
   images,
   PdfView,
+  SvgText,
   picker: createPicker(({ uri }) => moveIn(uri, `${SCRATCH_FOLDER}/${randomUUID()}`)),
   crashes: createCrashReporter(),
   newId: randomUUID,

@@ -1,18 +1,19 @@
 import { memo } from 'react';
-import { Path, Text } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { attributesOf } from '../../../domain/diagram/drawing/marks.js';
-
-const ELEMENTS = { path: Path, text: Text };
+import { useDevice } from '../../hooks/useDevice.js';
 
 /** A drawing's marks, inside an Svg. */
-const Marks = ({ marks }) =>
-  marks.map((mark, index) => {
-    const Element = ELEMENTS[mark.kind];
+const Marks = ({ marks }) => {
+  const { SvgText } = useDevice().adapters;
+  return marks.map((mark, index) => {
+    const Element = mark.kind === 'text' ? SvgText : Path;
     return (
       <Element key={index} {...attributesOf(mark)}>
         {mark.text}
       </Element>
     );
   });
+};
 
 export default memo(Marks);

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isCalendarDate } from '../../../domain/dates.js';
@@ -24,6 +25,7 @@ const optionsIn = ({ direction, depth, asOf }) => ({
 const DiagramScreen = ({ route, navigation }) => {
   const { t } = useTranslation();
   const { Stage } = useDevice().adapters.images;
+  const isInFront = useIsFocused();
   const { clientId, entityId: rootId } = route.params;
   const snapshot = useSnapshot('structure', clientId);
   const today = useToday();
@@ -53,7 +55,7 @@ const DiagramScreen = ({ route, navigation }) => {
         )
       }
     >
-      <Stage />
+      {isInFront && <Stage />}
       {diagram ? (
         <DiagramWorkspace
           diagram={diagram}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Badge from '../../components/basics/Badge.js';
+import Button from '../../components/basics/Button.js';
 import Text from '../../components/basics/Text.js';
 import RecordMenu from '../../components/modals/RecordMenu.js';
 import UnsyncedBadge from '../../components/sync/UnsyncedBadge.js';
@@ -13,12 +14,12 @@ import common from '../../styles/common.js';
 import { space } from '../../styles/theme.js';
 import EntityModal from '../entities/EntityModal.js';
 
-const MinuteBookHeading = ({ entity, canEdit }) => {
+const MinuteBookHeading = ({ entity, asOf, canEdit }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isPhone, isWide } = useLayout();
-  const goBack = useGoBack(['Entities', { clientId: entity.clientId }]);
-  const { legalName, status, incorporatedOn } = entity;
+  const { id: entityId, clientId, legalName, status, incorporatedOn } = entity;
+  const goBack = useGoBack(['Entities', { clientId }]);
 
   return (
     <View style={[common.row, styles.heading]}>
@@ -41,13 +42,19 @@ const MinuteBookHeading = ({ entity, canEdit }) => {
           )}
         </Text>
       </View>
+      <Button
+        label={t('diagram.title')}
+        icon="sitemap-outline"
+        iconOnly="phone"
+        onPress={() => navigation.push('Diagram', { clientId, entityId, asOf })}
+      />
       <RecordMenu
         collection="entities"
         record={entity}
         editor={EntityModal}
         canEdit={canEdit}
         variant="secondary"
-        onDeleted={isWide ? () => navigation.replaceParams({ clientId: entity.clientId }) : goBack}
+        onDeleted={isWide ? () => navigation.replaceParams({ clientId }) : goBack}
       />
     </View>
   );

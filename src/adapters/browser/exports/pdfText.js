@@ -8,9 +8,9 @@ import {
 import { Arimo_400Regular } from '@expo-google-fonts/arimo/400Regular';
 import { Arimo_700Bold } from '@expo-google-fonts/arimo/700Bold';
 import * as fontkit from 'fontkit';
-import { attributesOf } from '../../../../domain/diagram/drawing/marks.js';
+import { attributesOf, leftOf } from '../../../../domain/diagram/drawing/marks.js';
 
-// Over 1,000 dots to the inch on the page.
+// About 1,000 dots to the inch on the page.
 const PIXELS_PER_POINT = 14;
 
 // In ems: room for stacked accents above the baseline and for tails below it.
@@ -25,8 +25,6 @@ const embedFace = async (pdf, url) => {
 
 const canWrite = ({ codePoints }, text) =>
   !NEEDS_SHAPING.test(text) && [...text].every((letter) => codePoints.has(letter.codePointAt(0)));
-
-const leftOf = ({ x, anchor }, width) => (anchor === 'middle' ? x - width / 2 : x);
 
 const typesetInBrowser = async (mark) => {
   const { fontWeight, fontFamily } = attributesOf(mark);

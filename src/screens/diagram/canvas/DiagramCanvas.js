@@ -65,8 +65,8 @@ const DiagramCanvas = ({ diagram, marks, onSelect }) => {
       <View style={[common.row, styles.footer]}>
         <Text variant="caption" secondary style={common.fill}>
           {joinFacts(
-            t('diagram.percentages'),
             t('records.entities.count', { count: diagram.boxes.length }),
+            t('diagram.percentages'),
           )}
         </Text>
         {ZOOM_BUTTONS.map(({ label, icon, change }) => (

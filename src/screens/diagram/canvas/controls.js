@@ -12,10 +12,16 @@ const ARROWS = {
 // Pixels of scrolling that double the zoom. A trackpad's pinch arrives as the wheel with Ctrl.
 const DOUBLING = { wheel: 400, pinch: 80 };
 
+const middleOf = (touches) => {
+  const mean = (axis) => touches.reduce((sum, touch) => sum + touch[axis], 0) / touches.length;
+  return { x: mean('x'), y: mean('y') };
+};
+
 /** What fingers, the mouse and the keyboard do to the view and the selection. */
 export const createControls = (move, onSelect) => {
   let isPointerDown = false;
   let isDragging = false;
+  let focus;
 
   const pan = Gesture.Pan()
     .runOnJS(true)
@@ -29,9 +35,12 @@ export const createControls = (move, onSelect) => {
       setTimeout(() => (isDragging = false));
     });
 
+  // The gesture's own focal point is measured from the view on a tablet, but from the page in a browser.
   const pinch = Gesture.Pinch()
     .runOnJS(true)
-    .onChange(({ scaleChange, focalX: x, focalY: y }) => move(zoomed(scaleChange, { x, y })));
+    .onTouchesMove(({ allTouches }) => (focus = middleOf(allTouches)))
+    .onChange(({ scaleChange }) => move(zoomed(scaleChange, focus)))
+    .onFinalize(() => (focus = undefined));
 
   return {
     gesture: Gesture.Simultaneous(pan, pinch),

@@ -8,23 +8,24 @@ const MOST_LISTED = 20;
 // File systems allow 255 bytes, and a character may take four.
 const FILE_NAME_CHARACTERS = 55;
 
-const listed = (heading, rows) => [
-  rows.length > 0 && { text: heading, bold: true },
-  ...rows.slice(0, MOST_LISTED).map(({ figure, title, detail, remark }) => ({
-    text: joinFacts(title, figure, detail, remark),
-  })),
-  rows.length > MOST_LISTED && { text: say('paper.more', { count: rows.length - MOST_LISTED }) },
-];
+const table = (heading, rows) => {
+  const listed = rows
+    .slice(0, MOST_LISTED)
+    .map((row) => ({ ...row, detail: joinFacts(row.detail, row.remark) }));
+  const count = rows.length - listed.length;
+  const rest = { figure: '', title: say('paper.more', { count }), detail: '' };
+  return { heading, rows: count > 0 ? [...listed, rest] : listed };
+};
 
 // People have no boxes, so a diagram of owners would mislead without them.
-const ownerFindings = (ownership, entityId) => {
+const ownerTables = (ownership, entityId) => {
   const { owners, nonVoting } = ultimateOwners(ownership, entityId);
   const ownerRows = owners.map((owner) => ownerRow(ownership, owner));
   const nonVotingRows = nonVoting.map((holding) => nonVotingRow(ownership, holding));
   return [
-    ...listed(say('owners.title'), ownerRows),
-    ...listed(say('interest.nonVoting'), nonVotingRows),
-  ];
+    table(say('owners.title'), ownerRows),
+    table(say('interest.nonVoting'), nonVotingRows),
+  ].filter(({ rows }) => rows.length > 0);
 };
 
 const sourceNote = ({ data, offlineCopyFrom }, today) => {
@@ -47,7 +48,7 @@ export const paperFor = ({ diagram, ownership, snapshot, date, today }) => {
     diagram,
     title,
     subtitle: say(`paper.${direction}`, { date: formatDate(date) }),
-    findings: direction === 'owners' ? ownerFindings(ownership, rootId).filter(Boolean) : [],
+    tables: direction === 'owners' ? ownerTables(ownership, rootId) : [],
     notes: [say('paper.percentages'), sourceNote(snapshot, today)],
     fileName: say(`export.fileName.${direction}`, { name: shortName, date }),
     palette: diagramPalette,

@@ -125,7 +125,12 @@ const styles = StyleSheet.create({
   content: { gap: space.lg, padding: space.lg },
   heading: { flexDirection: 'row', alignItems: 'flex-start' },
   close: { marginTop: -space.sm, marginRight: -space.md },
-  links: { padding: space.lg, paddingTop: space.sm },
+  links: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   link: { flexGrow: 1 },
 });
 
