@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
@@ -6,11 +6,13 @@ import { SMTPServer } from 'smtp-server';
 /** A real SMTP server on loopback that keeps what it gets in `inbox`, newest first. */
 export const startMailCatcher = async ({ port = 0, onMail } = {}) => {
   const inbox = [];
+  const arrivals = new EventEmitter();
 
   const keep = async (stream, { envelope }) => {
     const { subject, text } = await PostalMime.parse(await buffer(stream));
     inbox.unshift({ to: envelope.rcptTo.map(({ address }) => address).join(', '), subject, text });
     onMail?.(inbox[0]);
+    arrivals.emit('mail', inbox[0]);
   };
 
   const smtp = new SMTPServer({
@@ -27,6 +29,7 @@ export const startMailCatcher = async ({ port = 0, onMail } = {}) => {
 
   return {
     inbox,
+    arrivals,
     port: server.address().port,
     url: `smtp://127.0.0.1:${server.address().port}`,
     stop: () => new Promise((resolve) => smtp.close(resolve)),

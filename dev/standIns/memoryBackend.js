@@ -58,6 +58,7 @@ export const createMemoryBackend = ({ idempotent = true, newId = randomUUID } = 
 
   const answer = async (request) => {
     const { method, headers } = request;
+    if (request.url.endsWith('/health')) return replyWith({ status: 'ok' });
     const fault = method !== 'GET' && forced.shift();
     if (fault === 'timeout') return new Promise(() => {});
     try {

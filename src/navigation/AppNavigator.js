@@ -22,7 +22,7 @@ const SCREEN_OPTIONS = { headerShown: false, cardStyle: common.fill };
 
 const owns = (section, routeName) => section.routes.some(({ name }) => name === routeName);
 
-const AppNavigator = ({ role }) => {
+const AppNavigator = ({ role, afterSignIn }) => {
   const { t } = useTranslation();
   const { session, adapters } = useDevice();
   const navigator = useNavigationContainerRef();
@@ -44,13 +44,20 @@ const AppNavigator = ({ role }) => {
 
   const noteRoute = () => setRouteName(navigator.getCurrentRoute().name);
 
+  // Signing out leaves the browser at Settings, which is not where the next person wants to start.
+  const start = () => {
+    if (afterSignIn && navigator.getCurrentRoute().name === 'Settings') {
+      navigator.resetRoot({ routes: [{ name: routes[0].name }] });
+    } else noteRoute();
+  };
+
   return (
     <View style={common.fill} onTouchStart={session.touch}>
       <NavigationContainer
         ref={navigator}
         linking={linking}
         documentTitle={{ formatter: () => t('common.windowTitle', { section: t(active.title) }) }}
-        onReady={noteRoute}
+        onReady={start}
         onStateChange={noteRoute}
       >
         <Stack.Navigator

@@ -15,6 +15,7 @@ const SessionGate = ({ onReady }) => {
   const [hasIcons, iconFailure] = useFonts(ICON_FONT);
   const user = useUser();
   const [arrival, setArrival] = useState(null);
+  const [hadToSignIn, setHadToSignIn] = useState(false);
   const isReady = Boolean(isRunning && (hasIcons || iconFailure) && arrival);
 
   useEffect(() => {
@@ -26,9 +27,12 @@ const SessionGate = ({ onReady }) => {
   }, [isReady, onReady]);
 
   if (!isReady) return null;
+  if (!user && !hadToSignIn) setHadToSignIn(true);
   if (arrival.token) return <SetPasswordScreen token={arrival.token} onDone={setArrival} />;
   if (!user) return <SignInScreen arrival={arrival} onSignedIn={() => setArrival({})} />;
-  return <AppNavigator key={`${user.id} ${user.role}`} role={user.role} />;
+  return (
+    <AppNavigator key={`${user.id} ${user.role}`} role={user.role} afterSignIn={hadToSignIn} />
+  );
 };
 
 export default SessionGate;

@@ -13,6 +13,8 @@ export const button = (scope, name) =>
 /** Text on the screen in front, and not on one that the stack keeps behind it. */
 export const shown = (scope, text) => scope.getByText(text).filter({ visible: true });
 
+export const tab = (page, name) => page.getByRole('tab', { name });
+
 export const dialog = (page) => page.getByRole('dialog').last();
 
 export const field = (scope, label) => scope.getByLabel(label, { exact: true });

@@ -25,13 +25,16 @@ const EntityList = ({ structure: { entities, filings }, selectedId, onOpen }) =>
   const { isWide, gutter } = useLayout();
   const sides = { paddingHorizontal: isWide ? space.lg : gutter };
   const [query, setQuery] = useState('');
-  const [place, setPlace] = useState('');
+  const [chosenPlace, setPlace] = useState('');
 
   const places = useMemo(() => {
     const codes = [...new Set(entities.map((entity) => entity.jurisdiction))];
     const named = fieldOptions('entities', 'jurisdiction', codes);
     return named.sort((a, b) => compareNames(a.label, b.label));
   }, [entities]);
+
+  // The last entity of a place may be moved or deleted while the filter is on.
+  const place = places.some(({ value }) => value === chosenPlace) ? chosenPlace : '';
 
   const shown = useMemo(() => {
     const matches = matcherFor(query);

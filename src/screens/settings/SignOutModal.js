@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/basics/Button.js';
@@ -17,15 +16,10 @@ const countAtRisk = (state) =>
 const SignOutModal = ({ onClose }) => {
   const { t } = useTranslation();
   const device = useDevice();
-  const navigation = useNavigation();
   const count = useDeviceState(countAtRisk);
   const [syncFailed, setSyncFailed] = useState(false);
 
-  const [leave] = useAction(() => {
-    // The next person starts at the first tab, and not at this address.
-    navigation.reset({ routes: [{ name: navigation.getState().routeNames[0] }] });
-    return signOut(device);
-  });
+  const [leave] = useAction(() => signOut(device));
   const [syncThenLeave, busy] = useAction(async () => {
     await device.sync.records();
     if (countAtRisk(device.store.getState()) === 0) await leave();

@@ -20,7 +20,8 @@ const codeOf = (error) => {
 };
 
 /** One sync: push the queue, then pull the snapshots. It never throws, and sets `syncFailure`. */
-export const createSync = ({ store, storage, session, push, snapshots, fileCache, adapters }) => {
+export const createSync = ({ store, storage, session, callServer, adapters, ...steps }) => {
+  const { push, snapshots, fileCache } = steps;
   const { instances, crashes, now } = adapters;
   const reported = new Set();
 
@@ -41,7 +42,11 @@ export const createSync = ({ store, storage, session, push, snapshots, fileCache
   const exchange = async () => {
     await storage.load();
     await session.endIfIdle();
-    if (!selectSession(store.getState())) return;
+    if (!selectSession(store.getState())) {
+      // Only so that the sign-in screen knows whether the server can be reached.
+      await callServer({ path: '/health' });
+      return;
+    }
 
     const commit = storage.commitUnlessWiped();
     // A change that the server keeps failing on must not also keep the screens stale.
