@@ -10,6 +10,7 @@ import {
   requirePastSeat,
   requireSeat,
 } from '../middleware/rooms.js';
+import { searchLimiter } from '../middleware/searchLimiter.js';
 import { requireSession } from '../middleware/session.js';
 import { createRouter } from './createRouter.js';
 
@@ -28,6 +29,7 @@ router.patch('/rooms/:id/members/:memberId', requireOwner, participants.update);
 router.delete('/rooms/:id/members/:memberId', requireOwner, participants.remove);
 
 router.get('/rooms/:id/documents', requireSeat, documents.list);
+router.get('/rooms/:id/search', requireSeat, searchLimiter, documents.search);
 router.post('/rooms/:id/documents', requireEditor, requireClientEdit, documents.add);
 router.patch('/rooms/:id/documents/:documentId', requireOwner, documents.update);
 router.delete('/rooms/:id/documents/:documentId', requireOwner, documents.remove);

@@ -54,7 +54,7 @@ export const additionSchema = z.object({
   title: documentFields.title.optional(),
 });
 
-export const roomUploadSchema = z.object({ ...placement, ...documentFields });
+export const roomUploadSchema = z.object({ ...placement, ...documentFields, roomId: id });
 
 export const newVersionSchema = z.object({ audience: audience.optional() });
 

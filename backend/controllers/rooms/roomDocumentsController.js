@@ -6,7 +6,11 @@ import {
   releaseOriginal,
   releasePreview,
 } from '../../services/rooms/copies/readingService.js';
-import { listDocuments, shownTo } from '../../services/rooms/documents/documentReads.js';
+import {
+  listDocuments,
+  selectDocuments,
+  shownTo,
+} from '../../services/rooms/documents/documentReads.js';
 import {
   addFromMinuteBook,
   removeRoomDocument,
@@ -18,6 +22,7 @@ import {
   updateFromMinuteBook,
   uploadVersion,
 } from '../../services/rooms/documents/versionService.js';
+import { searchDocuments } from '../../services/search/documentSearch.js';
 import { comparisonSchema, sendComparison } from '../comparisonsController.js';
 import { sendStoredFile } from '../replies.js';
 import { targetOf, writeInRoom } from './writeInRoom.js';
@@ -38,6 +43,15 @@ export const list = async ({ context, seat }, res) =>
   res.json({ items: await listDocuments(context, seat), next: null });
 
 export const get = ({ seat, document }, res) => res.json(shownTo(seat, document));
+
+export const search = async ({ context, seat, query }, res) => {
+  const latest = (await selectDocuments(context, seat)).map(({ id, title, versions }) => ({
+    id,
+    title,
+    fileKey: versions.at(-1).fileKey,
+  }));
+  res.json(await searchDocuments(context, latest, query));
+};
 
 export const add = writeInRoom((tx, seat, { body }) => addFromMinuteBook(tx, seat, body), 201);
 

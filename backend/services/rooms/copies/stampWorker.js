@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { degrees, grayscale } from '@cantoo/pdf-lib';
+import { degrees, grayscale, PDFName, PDFStream } from '@cantoo/pdf-lib';
 import * as fontkit from 'fontkit';
 import sharp from 'sharp';
 import { isImage } from '../../../../domain/uploads.js';
@@ -7,10 +7,14 @@ import { embedFont } from '../../pdf/fonts.js';
 import { openPdf } from '../../pdf/openPdf.js';
 import { drawUpright } from '../../pdf/upright.js';
 
-// Mid-grey shows on white paper and on a dark scan alike.
-const GREY = 0.45;
-const SMALLEST_IMAGE = { width: 480, height: 160 };
+const SMALLEST_IMAGE = { width: 300, height: 120 };
 const LONGEST_IMAGE_SIDE = 6000;
+
+// Dark letters over white ones show on paper, on a dark scan and on a photograph alike.
+const embossed = ({ x, y, ...mark }) => [
+  { ...mark, x: x + mark.size / 16, y: y - mark.size / 16, lightness: 1 },
+  { ...mark, x, y, lightness: 0.3 },
+];
 
 /**
  * Where the stamp goes on a page, from its bottom left: faint across the middle, where it cannot be
@@ -32,18 +36,27 @@ const marksFor = ({ width, height }, unitWidth) => {
       opacity: 0.3,
     },
     { x: (width - footSize * unitWidth) / 2, y: footSize, size: footSize, turn: 0, opacity: 1 },
-  ];
+  ].flatMap(embossed);
+};
+
+// A file attached inside a PDF would be an unstamped original.
+const dropAttachments = ({ context }) => {
+  for (const [ref, object] of context.enumerateIndirectObjects()) {
+    const type = object instanceof PDFStream && object.dict.get(PDFName.of('Type'));
+    if (type === PDFName.of('EmbeddedFile')) context.assign(ref, context.stream(''));
+  }
 };
 
 const stampPdf = async (path, text) => {
   const { pdf, problem } = await openPdf(path);
   if (problem) return { problem };
+  dropAttachments(pdf);
   const font = await embedFont(pdf, 'sans');
   const unitWidth = font.widthOfTextAtSize(text, 1);
   for (const page of pdf.getPages()) {
     drawUpright(page, (view) => {
-      for (const { turn, ...mark } of marksFor(view, unitWidth)) {
-        page.drawText(text, { ...mark, font, color: grayscale(GREY), rotate: degrees(turn) });
+      for (const { turn, lightness, ...mark } of marksFor(view, unitWidth)) {
+        page.drawText(text, { ...mark, font, color: grayscale(lightness), rotate: degrees(turn) });
       }
     });
   }
@@ -63,11 +76,19 @@ const overlayFor = ({ width, height }, text) => {
     return outline;
   });
   const marks = marksFor({ width, height }, advance / OUTLINE_FONT.unitsPerEm).map(
-    ({ x, y, size, turn, opacity }) => `<path d="${outlines.join('')}" opacity="${opacity}"
+    ({
+      x,
+      y,
+      size,
+      turn,
+      opacity,
+      lightness,
+    }) => `<path d="${outlines.join('')}" opacity="${opacity}"
+      fill="hsl(0, 0%, ${lightness * 100}%)"
       transform="translate(${x} ${y}) rotate(${turn}) scale(${size / OUTLINE_FONT.unitsPerEm})"/>`,
   );
   return Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
-    <g fill="hsl(0, 0%, ${GREY * 100}%)" transform="matrix(1 0 0 -1 0 ${height})">${marks.join('')}</g>
+    <g transform="matrix(1 0 0 -1 0 ${height})">${marks.join('')}</g>
   </svg>`);
 };
 

@@ -21,14 +21,17 @@ const DOCUMENTS = `
     d.doc_date AS "docDate", d.version, n.deleted_at AS "removedAt", n.added_at AS "addedAt",
     n.folder, n.folder_number AS "folderNumber", n.folder_number || '.' || n.number AS index,
     n.audience, source.id AS "sourceDocumentId", source.file_version AS "latestSourceVersion",
-    (SELECT json_agg(seen ORDER BY "fileVersion") FROM (
+    stored.versions, stored.count AS "fileVersion"
+  FROM numbered n
+  JOIN documents d ON d.id = n.document_id
+  CROSS JOIN LATERAL (
+    SELECT count(*), json_agg(seen ORDER BY "fileVersion") AS versions FROM (
       SELECT row_number() OVER (ORDER BY v.file_version) AS "fileVersion",
         v.file_version AS "storedVersion", ${FILE_VERSION_FIELDS}, rv.audience,
         rv.uploader_party AS "uploaderParty", rv.source_file_version AS "sourceVersion"
       FROM ${FILE_VERSIONS} JOIN room_versions rv USING (document_id, file_version)
-      WHERE document_id = d.id AND is_open_to(rv.audience, $2)) seen) AS versions
-  FROM numbered n
-  JOIN documents d ON d.id = n.document_id
+      WHERE document_id = d.id AND is_open_to(rv.audience, $2)) seen
+  ) stored
   LEFT JOIN documents source ON source.id = n.source_document_id AND source.deleted_at IS NULL
     AND EXISTS (SELECT FROM access WHERE user_id = $3 AND client_id = source.client_id)
   WHERE $5::uuid IS NULL OR d.id = $5

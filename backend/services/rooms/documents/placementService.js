@@ -62,7 +62,7 @@ const addDocument = async (tx, seat, { id = randomUUID(), ...document }, file) =
 
 const checkedAddition = async (tx, seat, schema, input) => {
   const audience = audienceOfAddition(seat.room, input?.audience);
-  const document = parse(schema, { ...input, audience });
+  const document = parse(schema, { ...input, audience, roomId: seat.room.id });
   await checkRoomForMore(tx, seat);
   return document;
 };

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { groupBy } from '../../../../domain/lists.js';
 import Badge from '../../../components/basics/Badge.js';
 import EmptyState from '../../../components/layout/EmptyState.js';
+import GroupedList from '../../../components/layout/GroupedList.js';
 import ListCard from '../../../components/layout/ListCard.js';
 import UnsyncedBadge from '../../../components/sync/UnsyncedBadge.js';
-import GroupedList from '../GroupedList.js';
 import { partyText, roleText } from '../roomText.js';
 import { useRoomActions } from '../useRoomActions.js';
 import ParticipantMenu from './ParticipantMenu.js';
@@ -30,6 +31,7 @@ const ParticipantsSection = ({ contents }) => {
 
   const renderMember = (member) => (
     <ListCard
+      key={member.id}
       icon="account-outline"
       title={member.name}
       detail={member.email}
@@ -49,8 +51,11 @@ const ParticipantsSection = ({ contents }) => {
 
   return (
     <GroupedList
-      items={members}
-      groupOf={headingOf}
+      groups={[...groupBy(members, headingOf)].map(([title, items]) => ({
+        name: items[0].id,
+        title,
+        items,
+      }))}
       renderItem={renderMember}
       footer={
         members.every((member) => member.isOwner) && (
