@@ -10,7 +10,7 @@ ALTER TABLE files
   ADD COLUMN preview_key uuid CHECK (preview_key IS NULL OR preview = 'ready'),
   -- Null until the file has been read.
   ADD COLUMN searchable boolean;
-CREATE INDEX ON files (processing) WHERE processing IN ('queued', 'waiting');
+CREATE INDEX ON files (processing) WHERE processing <> 'done';
 
 -- The text on each page of a file's preview. A page with none has no row.
 CREATE TABLE file_pages (

@@ -4,8 +4,12 @@ import { firstRow } from '../../config/database.js';
 // About 2,000 full pages.
 const MAX_LAYOUT_BYTES = 16 * 1024 * 1024;
 const MAX_WAITING = 32;
+const TIME_LIMIT_MS = 60_000;
 
 const filename = new URL('./comparing/comparisonWorker.js', import.meta.url).href;
+
+const tooBusy = () =>
+  new Refusal('throttled', 'The server is busy with documents. Try again shortly.');
 
 const readLayout = (db, key) =>
   firstRow(
@@ -20,13 +24,17 @@ const readLayout = (db, key) =>
  * 'ready', 'pending' while either is being read, or 'unavailable' with a `reason`.
  */
 export const compareFiles = async ({ db, workers }, beforeKey, afterKey) => {
-  if (workers.documents.queueSize >= MAX_WAITING) {
-    throw new Refusal('throttled', 'The server is busy with other documents. Try again shortly.');
-  }
+  if (workers.documents.queueSize >= MAX_WAITING) throw tooBusy();
   const files = [await readLayout(db, beforeKey), await readLayout(db, afterKey)];
   const [states, layouts] = ['searchable', 'layout'].map((name) => files.map((file) => file[name]));
   if (states.includes(false)) return { status: 'unavailable', reason: 'no_text' };
   if (states.includes(null)) return { status: 'pending' };
   if (layouts.includes(null)) return { status: 'unavailable', reason: 'too_long' };
-  return workers.documents.run(layouts, { filename, name: 'compareLayouts' });
+
+  const signal = AbortSignal.timeout(TIME_LIMIT_MS);
+  try {
+    return await workers.documents.run(layouts, { filename, name: 'compareLayouts', signal });
+  } catch (error) {
+    throw signal.aborted ? tooBusy() : error;
+  }
 };

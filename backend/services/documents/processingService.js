@@ -25,7 +25,8 @@ const settle = (context, { key, mimeType }, processing, { previewKey, text } = {
   inTransaction(context, async (tx) => {
     const preview = isOfficeFile(mimeType) && !previewKey ? 'unavailable' : 'ready';
     const { rowCount } = await tx.db.query(
-      `UPDATE files SET processing = $2, preview = $3, preview_key = $4, searchable = $5, open_tries = 0
+      `UPDATE files SET processing = $2, preview = $3, preview_key = $4, searchable = $5,
+         open_tries = open_tries - 1
        WHERE key = $1 AND processing = 'queued'`,
       [key, processing, preview, previewKey, Boolean(text)],
     );
@@ -89,6 +90,12 @@ export const queueUnfinishedFiles = async (context) => {
 
 /** Makes each new file's PDF form and page text, once. */
 export const startProcessingFiles = async (context) => {
+  // LibreOffice may have been mended since. A file that took a server down is left alone.
+  await context.db.query(
+    `UPDATE files SET processing = 'waiting'
+     WHERE processing = 'failed' AND preview = 'unavailable' AND open_tries < $1`,
+    [MAX_OPEN_TRIES],
+  );
   await queueUnfinishedFiles(context);
   for (const queue of ['pdf-files', 'office-files']) {
     context.jobs.work(queue, ({ key }, stopping) => processFile(context, key, stopping));

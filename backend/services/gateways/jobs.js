@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
+import { inTransaction } from '../../config/database.js';
 import { loggable } from '../../config/logger.js';
 
 // Each queue runs one job at a time on each server, so a slow Word file never holds up a PDF.
@@ -24,8 +25,12 @@ const forBoss = (db) => ({ executeSql: (text, values) => db.query(text, values) 
 export const openJobs = async (db, logger) => {
   const report = (error) => logger.error('A background job failed', loggable(error));
   const boss = new PgBoss({ db: forBoss(db), schedule: false }).on('error', report);
-  await boss.start();
-  for (const name of QUEUES) await boss.createQueue(name, QUEUE_RULES);
+  await inTransaction({ db }, async (tx) => {
+    // Two servers that create the same queue at once would deadlock.
+    await tx.db.query(`SELECT pg_advisory_xact_lock(hashtext('job queues'))`);
+    await boss.start();
+    for (const name of QUEUES) await boss.createQueue(name, QUEUE_RULES);
+  });
 
   const closing = new AbortController();
   const alarms = new Map();

@@ -11,7 +11,7 @@ import Caveats from './Caveats.js';
 import RedlinePaper from './RedlinePaper.js';
 import { useRedlinePlace } from './useRedlinePlace.js';
 
-const Stepper = ({ change, changeCount, onGo }) => {
+const Stepper = ({ change, changeCount, page, onGo }) => {
   const { t } = useTranslation();
   const step = (name, icon, to) => (
     <Button
@@ -25,7 +25,7 @@ const Stepper = ({ change, changeCount, onGo }) => {
   return (
     <>
       <Text secondary figures aria-live="polite">
-        {t('compare.changeOf', { number: change + 1, total: changeCount })}
+        {t('compare.changeOf', { number: change + 1, total: changeCount, page })}
       </Text>
       {step('previous', 'chevron-up', change - 1)}
       {step('next', 'chevron-down', change + 1)}
@@ -58,7 +58,12 @@ const Redline = ({ comparison, leading, onOpenPage, ...request }) => {
   const place = useRedlinePlace(comparison?.paragraphs ?? []);
   const changeCount = comparison?.changeCount ?? 0;
   const stepper = changeCount > 0 && (
-    <Stepper change={place.change} changeCount={changeCount} onGo={place.goToChange} />
+    <Stepper
+      change={place.change}
+      changeCount={changeCount}
+      page={place.target.page}
+      onGo={place.goToChange}
+    />
   );
 
   return (

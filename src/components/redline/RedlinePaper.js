@@ -73,7 +73,7 @@ const RedlinePaper = ({ place, onOpenPage }) => {
 
   useEffect(() => {
     target.current?.measureLayout(content.current, (_x, y) =>
-      scroller.current?.scrollTo({ y: Math.max(0, y - LEAD_IN), animated: false }),
+      scroller.current?.scrollTo({ y: y > 2 * LEAD_IN ? y - LEAD_IN : 0, animated: false }),
     );
   }, [place.move, place.target]);
 
@@ -108,7 +108,7 @@ const RedlinePaper = ({ place, onOpenPage }) => {
 
 const styles = StyleSheet.create({
   content: { width: '100%', maxWidth: size.readable, alignSelf: 'center', paddingBottom: space.xl },
-  paper: { ...shadow.card, paddingVertical: space.xxl, backgroundColor: colors.card },
+  paper: { ...shadow.card, paddingVertical: space.xl, backgroundColor: colors.card },
   page: { minHeight: size.target, alignSelf: 'flex-end', justifyContent: 'center' },
   link: { textDecorationLine: 'underline' },
   rule: { flex: 1, height: 1, marginVertical: space.xl, backgroundColor: colors.border },

@@ -23,9 +23,10 @@ const sizeOf = ({ a, aEnd, b, bEnd }) => Math.max(aEnd - a, bEnd - b);
 // A rewritten passage reads as one change, not as scraps around each "the" that it happens to keep.
 const bridged = (changes, after) => {
   const bridges = (last, change) => {
+    if (change.b - last.bEnd > MAX_BRIDGED_WORDS) return false;
     const kept = after.slice(last.bEnd, change.b);
     const isSlight =
-      kept.length <= Math.min(MAX_BRIDGED_WORDS, sizeOf(last) - 1, sizeOf(change) - 1) ||
+      kept.length < Math.min(sizeOf(last), sizeOf(change)) ||
       kept.every(({ key }) => /^\p{P}$/u.test(key));
     return isSlight && !after.slice(last.bEnd, change.b + 1).some(({ opens }) => opens);
   };

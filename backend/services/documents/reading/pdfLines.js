@@ -14,11 +14,14 @@ const OPTIONS = {
   verbosity: 0,
 };
 
+const SYMBOL_FONT_BULLETS = /[\uf0a7\uf0b7]/g;
+
 // PostgreSQL holds neither NUL nor half of a surrogate pair.
 const storable = (text) =>
   text
     .toWellFormed()
     .normalize()
+    .replace(SYMBOL_FONT_BULLETS, '•')
     .replace(/[\p{Cc}\s]+/gu, ' ');
 
 // pdf.js names a font only once it has drawn a page that uses it.
