@@ -1,43 +1,61 @@
 import { placeAcross } from './layout/across.js';
 import { placeDown } from './layout/down.js';
 import { buildGraph } from './layout/graph.js';
-import { maxOf, minOf } from './layout/numbers.js';
+import { cheapest, maxOf, minOf } from './layout/numbers.js';
 import { orderRows } from './layout/order.js';
-import { planRows } from './layout/rows.js';
-import { tieRows } from './layout/ties.js';
+import { plansFor, scaleOnPage } from './layout/plans.js';
+import { orderTies, tieRows } from './layout/ties.js';
 
-/** A link that drops straight through its net's level run has no corner there. */
-const cornersOf = (points) =>
-  points.filter(({ x }, index) => points[index - 1]?.x !== x || points[index + 1]?.x !== x);
+// Plans times links: a small group is drawn in several ways, and a large one in the likeliest.
+const EFFORT = 240;
+const LANES_PER_CROSSING = 3;
 
 /** Moves the picture to the origin, and turns it over if it is to be read upward. */
-const toDiagram = ({ nodes, links }, upward) => {
-  const parts = [...nodes, ...links.flatMap(({ label, points }) => [label, ...points])];
-  const left = minOf(parts, ({ x }) => x);
-  const right = maxOf(parts, ({ x, width = 0 }) => x + width);
+const toDiagram = ({ nodes, links }, rows, upward) => {
+  const left = minOf(rows, ([first]) => first.x);
+  const right = maxOf(rows.flat(), ({ x, width }) => x + width);
   const top = minOf(nodes, ({ y }) => y);
   const bottom = maxOf(nodes, ({ y, height }) => y + height);
-  const moved = ({ x, y, height = 0 }) => ({
+  const topOf = (y, height) => (upward ? bottom - y - height : y - top);
+  const toPoint = ({ x, y }) => ({ x: x - left, y: topOf(y, 0) });
+  const toNode = ({ id, x, y, width, height }) => ({
+    id,
     x: x - left,
-    y: upward ? bottom - y - height : y - top,
+    y: topOf(y, height),
+    width,
+    height,
+  });
+  const toLabel = ({ text, x, y, width, height }) => ({
+    text,
+    x: x - left,
+    y: topOf(y, height),
+    width,
+    height,
   });
   return {
     width: right - left,
     height: bottom - top,
-    nodes: nodes.map((node) => ({
-      id: node.id,
-      ...moved(node),
-      width: node.width,
-      height: node.height,
-    })),
+    nodes: nodes.map(toNode),
     edges: links.map(({ holder, held, circular, backwards, points, label }) => ({
       holderId: holder.id,
       entityId: held.id,
       circular,
-      points: cornersOf(backwards ? points.reverse() : points).map(moved),
-      label: { ...label, ...moved(label) },
+      points: (backwards ? points.reverse() : points).map(toPoint),
+      label: toLabel(label),
     })),
   };
+};
+
+const draft = (graph, plan, upward) => {
+  const rows = tieRows(plan.rows);
+  const crossings = orderRows(rows);
+  orderTies(rows);
+  placeAcross(rows);
+  placeDown(rows);
+  const diagram = toDiagram(graph, rows, upward);
+  const lanes = rows.flat().filter((cell) => cell.isLane).length;
+  const clutter = (crossings + lanes / LANES_PER_CROSSING) / graph.nodes.length;
+  return { diagram, merit: (scaleOnPage(diagram) * plan.favour) / (1 + clutter) };
 };
 
 /**
@@ -55,10 +73,9 @@ export const layoutDiagram = ({
 }) => {
   const upward = direction === 'owners';
   const graph = buildGraph({ rootId, entities, holdings, upward, circularWord });
-  const rows = planRows(graph.sorted);
-  tieRows(rows);
-  const ordered = orderRows(rows);
-  placeAcross(ordered);
-  placeDown(ordered);
-  return toDiagram(graph, upward);
+  const tries = Math.max(1, Math.floor(EFFORT / graph.links.length));
+  const drafts = plansFor(graph.sorted)
+    .slice(0, tries)
+    .map((plan) => draft(graph, plan, upward));
+  return cheapest(drafts, ({ merit }) => -merit).diagram;
 };

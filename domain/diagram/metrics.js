@@ -13,13 +13,16 @@ export const CORNER = 14;
 const SIDE_PADDING = CORNER + 2;
 const END_PADDING = 7;
 const MIN_BOX_HEIGHT = 57;
-const BOX_WIDTHS = [168, 208, 248];
+const BOX_WIDTHS = [192, 232, 272];
 const PREFERRED_NAME_LINES = 3;
+const SHORT_LAST_LINE = 0.4;
+// "No. 2" counts as one word.
+const WORDS = /(?:No\. )?\S+/g;
 const LABEL_PADDING = 4;
 export const LABEL_HEIGHT = 16;
 
 // Advances in ems, each the widest of Helvetica, Arial and Roboto in bold.
-const ADVANCES = new Map(
+const ADVANCES = Object.fromEntries(
   [
     [0.3, " ',.Iijl|"],
     [0.4, '!()-/:;[]frt'],
@@ -30,59 +33,85 @@ const ADVANCES = new Map(
     [0.78, 'GOQw'],
     [0.89, '%Mm'],
     [0.95, 'W'],
-  ].flatMap(([advance, characters]) => [...characters].map((character) => [character, advance])),
+  ].flatMap(([advance, characters]) =>
+    [...characters].map((character) => [character.charCodeAt(0), advance]),
+  ),
 );
 
 const unlistedAdvance = (character) => {
   if (/\p{Mn}/u.test(character)) return 0;
-  if (character.length > 1) return 1.4;
   const narrowish = /\p{Ll}/u.test(character) && !'æœ'.includes(character);
-  return ADVANCES.get(character.normalize('NFD')[0]) ?? (narrowish ? 0.88 : 1.05);
+  return ADVANCES[character.normalize('NFD').charCodeAt(0)] ?? (narrowish ? 0.88 : 1.05);
 };
 
 /** At least the width of `text` in a bold sans-serif. Ideographs count as a full em. */
 export const textWidth = (text, size) => {
   let ems = 0;
-  for (const character of text) ems += ADVANCES.get(character) ?? unlistedAdvance(character);
+  for (let index = 0; index < text.length; index += 1) {
+    ems += ADVANCES[text.charCodeAt(index)] ?? unlistedAdvance(text[index]);
+  }
   return ems * size;
 };
 
-/** The words of `text`. One too long for a line, as Chinese names are, may break anywhere. */
-const piecesOf = (text, size, room) =>
-  (text.match(/\S+/g) ?? []).flatMap((word) => {
+/** A word too long for a line, as Chinese names are, may break anywhere. */
+const piecesOf = (words, size, room) => {
+  const pieces = [];
+  for (const word of words) {
     const width = textWidth(word, size);
-    if (width <= room) return { text: word, width, startsWord: true };
-    return word
-      .match(/.\p{M}*/gu)
-      .map((part, index) => ({ text: part, width: textWidth(part, size), startsWord: !index }));
-  });
+    if (width <= room) {
+      pieces.push({ text: word, width, startsWord: true });
+    } else {
+      word.match(/.\p{M}*/gu).forEach((text, index) => {
+        pieces.push({ text, width: textWidth(text, size), startsWord: index === 0 });
+      });
+    }
+  }
+  return pieces;
+};
 
 const fillLines = (pieces, space, room) => {
   const lines = [];
-  let used = Infinity;
+  let widest = 0;
+  let last = Infinity;
   for (const { text, width, startsWord } of pieces) {
-    used += startsWord ? space + width : width;
-    if (used <= room) {
+    last += startsWord ? space + width : width;
+    if (last <= room) {
       lines[lines.length - 1] += startsWord ? ` ${text}` : text;
     } else {
       lines.push(text);
-      used = width;
+      last = width;
     }
+    if (last > widest) widest = last;
   }
-  return lines;
+  return { lines, widest, last };
 };
 
 /** Wraps into the fewest lines, evened out so that "Ltd." is seldom left alone on the last. */
 export const wrap = (text, { size }, room) => {
-  const pieces = piecesOf(text, size, room);
+  const pieces = piecesOf(text.match(WORDS) ?? [], size, room);
   const space = textWidth(' ', size);
-  const lines = fillLines(pieces, space, room);
-  if (lines.length < 2) return lines;
-  for (const share of [0.7, 0.85]) {
-    const evened = fillLines(pieces, space, room * share);
-    if (evened.length === lines.length) return evened;
+  let filled = fillLines(pieces, space, room);
+  while (filled.last < filled.widest * SHORT_LAST_LINE) {
+    const tighter = fillLines(pieces, space, filled.widest - 1);
+    if (tighter.lines.length > filled.lines.length || tighter.widest === filled.widest) break;
+    filled = tighter;
   }
-  return lines;
+  return filled.lines;
+};
+
+const roomIn = (width) => width - 2 * SIDE_PADDING;
+
+// A group has few jurisdictions, so each is wrapped once, for the narrowest box.
+const wrappedJurisdictions = new Map();
+
+const jurisdictionLinesOf = (code) => {
+  if (!wrappedJurisdictions.has(code)) {
+    wrappedJurisdictions.set(
+      code,
+      wrap(jurisdictionName(code), FONTS.detail, roomIn(BOX_WIDTHS[0])),
+    );
+  }
+  return wrappedJurisdictions.get(code);
 };
 
 /** The wrapped lines of an entity's box, their height together, and the box's least size. */
@@ -90,12 +119,11 @@ export const boxFor = ({ legalName, jurisdiction, note }) => {
   let width;
   let nameLines;
   for (width of BOX_WIDTHS) {
-    nameLines = wrap(legalName, FONTS.name, width - 2 * SIDE_PADDING);
+    nameLines = wrap(legalName, FONTS.name, roomIn(width));
     if (nameLines.length <= PREFERRED_NAME_LINES) break;
   }
-  const wrapDetail = (text) => wrap(text, FONTS.detail, width - 2 * SIDE_PADDING);
-  const jurisdictionLines = jurisdiction ? wrapDetail(jurisdictionName(jurisdiction)) : [];
-  const noteLines = note ? wrapDetail(note) : [];
+  const jurisdictionLines = jurisdiction ? jurisdictionLinesOf(jurisdiction) : [];
+  const noteLines = note ? wrap(note, FONTS.detail, roomIn(width)) : [];
   const textHeight =
     nameLines.length * FONTS.name.lineHeight +
     (jurisdictionLines.length + noteLines.length) * FONTS.detail.lineHeight;

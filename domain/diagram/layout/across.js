@@ -1,15 +1,13 @@
 import { middleOf, middleOver } from './columns.js';
 import { cheapest, maxOf, spread, sumOf } from './numbers.js';
 import { exitOffset } from './ports.js';
-import { BOX_GAP, LINE_GAP, PAGE } from './spacing.js';
+import { BOX_GAP, PAGE } from './spacing.js';
+import { pitch, weld } from './weld.js';
 
-const ROUNDS = 12;
+const ROUNDS = 6;
 const ELBOW_ROOM = 1.06;
 const LANE_PULL = 4;
 const INERTIA = 0.01;
-
-/** The least distance from the left side of a cell to that of the next. */
-const pitch = (left, right) => left.width + (left.isLane && right.isLane ? LINE_GAP + 4 : BOX_GAP);
 
 const pitchBefore = (row, order) => (order > 0 ? pitch(row[order - 1], row[order]) : 0);
 
@@ -41,51 +39,19 @@ const relax = (row, width) => {
   spread(wishes, 0, width - row[row.length - 1].width).forEach((x, order) => (row[order].x = x));
 };
 
-/**
- * How far each group moves if `group` goes `distance` and pushes its neighbours along, or nothing
- * if that would move `fixed` or leave the page.
- */
-const planPush = ({ rows, width }, group, distance, fixed) => {
-  const step = Math.sign(distance);
-  const moves = new Map([[group, Math.abs(distance)]]);
-  const pending = new Set([group]);
-  for (const pushing of pending) {
-    pending.delete(pushing);
-    for (const cell of pushing) {
-      const x = cell.x + step * moves.get(pushing);
-      if (x < 0 || x + cell.width > width) return null;
-      const next = rows[cell.level][cell.order + step];
-      if (!next) continue;
-      const overlap = step > 0 ? x + pitch(cell, next) - next.x : next.x + pitch(next, cell) - x;
-      if (overlap <= (moves.get(next.group) ?? 0)) continue;
-      if (next.group === fixed) return null;
-      moves.set(next.group, overlap);
-      pending.add(next.group);
-    }
-  }
-  return [...moves].map(([cells, move]) => ({ cells, by: step * move }));
-};
-
-/** Moves `upper` by `distance` against `lower`, if there is room. From then on they move as one. */
-const weld = (page, upper, lower, distance) => {
-  if (upper.group === lower.group) return distance === 0;
-  if (distance !== 0) {
-    const plans = [
-      planPush(page, upper.group, distance, lower.group),
-      planPush(page, lower.group, -distance, upper.group),
-    ].filter(Boolean);
-    if (plans.length === 0) return false;
-    const upheaval = (plan) => sumOf(plan, ({ cells, by }) => cells.length * Math.abs(by));
-    for (const { cells, by } of cheapest(plans, upheaval)) for (const cell of cells) cell.x += by;
-  }
-  for (const cell of upper.group) {
-    lower.group.push(cell);
-    cell.group = lower.group;
-  }
-  return true;
-};
-
 const straighten = (page, tie) => weld(page, tie.from, tie.to, slant(tie));
+
+const isLoose = ({ group }) => group.every((cell) => cell.outs.length === 0);
+
+/** Closes the gaps beside holdings that have nothing below to keep them where they are. */
+const gather = (page, holdings) => {
+  holdings.slice(1).forEach((right, index) => {
+    const left = holdings[index];
+    if (right.order === left.order + 1 && (isLoose(left) || isLoose(right))) {
+      weld(page, left, right, right.x - left.x - pitch(left, right));
+    }
+  });
+};
 
 /** Centres a box over what it alone holds. */
 const centre = (page, cell) => {
@@ -97,6 +63,10 @@ const centre = (page, cell) => {
     straighten(page, own[0]);
     return;
   }
+  gather(
+    page,
+    own.map((tie) => tie.to),
+  );
   const middle = middleOver(
     own.map(({ to, offset }) => ({
       middle: to.x + (to.column ? middleOf(to.column) : to.node.width / 2),
@@ -133,7 +103,9 @@ export const placeAcross = (rows) => {
   };
   straightenAll(ties.filter(({ from, to }) => from.isLane && to.isLane));
   for (const cell of cells.filter(({ node }) => node).reverse()) centre(page, cell);
-  straightenAll(
-    ties.filter((tie) => tie.from.outs.length === 1 || Math.abs(slant(tie)) < 2 * BOX_GAP),
+  const wanted = ties.filter(
+    (tie) => tie.from.outs.length === 1 || Math.abs(slant(tie)) < 2 * BOX_GAP,
   );
+  straightenAll(wanted.filter(({ from, to }) => !from.isLane && !to.isLane));
+  straightenAll(wanted.filter(({ from, to }) => from.isLane !== to.isLane));
 };

@@ -32,6 +32,7 @@ const draw = ({ x, drops, left, right }, skyline) => {
   const y = skyline.depth(left, right) + LINE_GAP;
   skyline.lowerTo(left, right, y);
   for (const drop of drops) {
+    if (drop.x === x) continue;
     for (const link of drop.links) link.points.push({ x, y }, { x: drop.x, y });
   }
 };
@@ -54,6 +55,10 @@ const sidestep = (run, taken, skyline) => {
  * stem is above one of its drops, and where wires wait for each other, one of them steps aside.
  */
 export const routeChannel = (wires, skyline) => {
+  if (wires.length === 1) {
+    draw(toRun(wires[0]), skyline);
+    return;
+  }
   const taken = wires.flatMap(({ x, drops }) => [x, ...drops.map((drop) => drop.x)]);
   const waiting = [];
   const add = (run) => {

@@ -1,4 +1,3 @@
-import { groupBy } from '../../lists.js';
 import { cheapest, maxOf, sumOf } from './numbers.js';
 import { countNets } from './ports.js';
 import {
@@ -17,7 +16,6 @@ import {
 // their left. Its `axis` is where a box that stands over it should have its middle.
 
 const SNAP = 48;
-const EVENING_STEP = 36;
 
 /** The nodes that fold into a block, from nodes sorted from top to bottom. */
 export const foldedNodes = (sorted) => {
@@ -29,6 +27,10 @@ export const foldedNodes = (sorted) => {
   return folded;
 };
 
+const pitchOf = (block) => block.height + STACK_GAP;
+
+const stackHeight = (blocks) => sumOf(blocks, pitchOf) - STACK_GAP;
+
 const toColumn = (blocks) => {
   const { link, width, height, axis } = blocks[0];
   if (blocks.length === 1) return { blocks, indent: 0, width, height, axis, entry: axis };
@@ -39,19 +41,22 @@ const toColumn = (blocks) => {
     blocks,
     indent,
     width: indent + maxOf(blocks, (block) => block.width),
-    height: sumOf(blocks, (block) => block.height + STACK_GAP) - STACK_GAP,
+    height: stackHeight(blocks),
     axis: link.source.width / 2 - PORT_INSET,
     entry: 0,
   };
 };
 
-/** Where each net enters a column, from left to right. The outermost spine runs furthest. */
+/**
+ * Where lines enter a column, from left to right. Its links are one holder's and share a spine, or
+ * are several owners' and have one each, the outermost running furthest.
+ */
 export const entriesOf = ({ blocks, entry }) => {
-  const links = blocks.map((block) => block.link).reverse();
-  return [...groupBy(links, (link) => link.net).values()].map((netLinks, index) => ({
-    offset: entry + index * LINE_GAP,
-    links: netLinks,
-  }));
+  const links = blocks.map((block) => block.link);
+  if (countNets(links) === 1) return [{ offset: entry, links }];
+  return links
+    .reverse()
+    .map((link, index) => ({ offset: entry + index * LINE_GAP, links: [link] }));
 };
 
 const fillStacks = (blocks, room) => {
@@ -69,16 +74,18 @@ const fillStacks = (blocks, room) => {
   return stacks;
 };
 
-/** The fewest stacks that fit the room, made as even as they can be. */
+/** The fewest stacks that fit the room, in equal shares if those fit too. */
 const evenStacks = (blocks, room) => {
   const stacks = fillStacks(blocks, room);
   if (stacks.length === 1 || stacks.length === blocks.length) return stacks;
-  const mean = sumOf(blocks, (block) => block.height + STACK_GAP) / stacks.length;
-  for (let limit = mean; limit < room; limit += EVENING_STEP) {
-    const evened = fillStacks(blocks, limit);
-    if (evened.length === stacks.length) return evened;
+  const share = sumOf(blocks, pitchOf) / stacks.length;
+  const evened = stacks.map(() => []);
+  let before = 0;
+  for (const block of blocks) {
+    evened[Math.floor((before + block.height / 2) / share)].push(block);
+    before += pitchOf(block);
   }
-  return stacks;
+  return evened.every((stack) => stack.length > 0 && stackHeight(stack) <= room) ? evened : stacks;
 };
 
 /** Where a holder has its middle over several holdings, each `{middle, entry}`. */
@@ -91,12 +98,16 @@ export const middleOver = (holdings) => {
 
 export const middleOf = ({ blocks, axis, width }) => (blocks.length === 1 ? axis : width / 2);
 
+/** The room over a row of columns for the labels of those that are entered from above. */
+export const headroomOf = (columns) =>
+  columns.some(({ blocks }) => blocks.length === 1) ? ENTRY : STACK_GAP;
+
 const toBlock = (link, room) => {
   const { width, height, outs } = link.target;
   if (outs.length === 0) return { link, columns: [], width, height, axis: width / 2 };
 
-  const head = height + EXIT + Math.floor(countNets(outs) / 2) * LINE_GAP + ENTRY;
-  const columns = packColumns(outs, room - head);
+  const head = height + EXIT + Math.floor(countNets(outs) / 2) * LINE_GAP;
+  const columns = packColumns(outs, room - head - ENTRY);
   let end = -BOX_GAP;
   const holdings = columns.map((column) => {
     column.offset = end + BOX_GAP;
@@ -110,7 +121,7 @@ const toBlock = (link, room) => {
     link,
     columns,
     width: overhang + Math.max(end, axis + width / 2),
-    height: head + maxOf(columns, (column) => column.height),
+    height: head + headroomOf(columns) + maxOf(columns, (column) => column.height),
     axis: overhang + axis,
   };
 };
@@ -123,6 +134,7 @@ const bulk = (block) => (block.columns.length > 0 ? block.width : 0);
  */
 export const packColumns = (links, room) => {
   const blocks = links.map((link) => toBlock(link, room));
+  if (blocks.length === 1) return [toColumn(blocks)];
   const stacks = evenStacks(
     [...blocks].sort((a, b) => bulk(b) - bulk(a)),
     room,

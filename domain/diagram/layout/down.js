@@ -1,6 +1,5 @@
-import { groupBy } from '../../lists.js';
 import { routeChannel } from './channel.js';
-import { entriesOf } from './columns.js';
+import { entriesOf, headroomOf } from './columns.js';
 import { drawLoops, enterSide, enterTop, leaveBottom } from './ports.js';
 import { createSkyline } from './skyline.js';
 import { ENTRY, EXIT, LINE_GAP, STACK_GAP } from './spacing.js';
@@ -8,7 +7,7 @@ import { ENTRY, EXIT, LINE_GAP, STACK_GAP } from './spacing.js';
 // The skyline runs this far under a box, so that the first line below it turns at EXIT.
 const UNDERSIDE = EXIT - LINE_GAP;
 // Cells of a row that would stand within this of each other are made level.
-const LEVELLING = 110;
+const LEVELLING = 70;
 
 const placeBlock = ({ link, columns, axis, width }, x, y, skyline) => {
   const node = link.target;
@@ -20,12 +19,14 @@ const placeBlock = ({ link, columns, axis, width }, x, y, skyline) => {
   skyline.lowerTo(Math.min(stem, node.x), node.x + node.width, y + node.height + UNDERSIDE);
   if (columns.length === 0) return;
 
-  const drops = columns.flatMap((column) =>
-    entriesOf(column).map(({ offset, links }) => ({ x: x + column.offset + offset, links })),
-  );
-  const fans = [...groupBy(drops, ({ links }) => links[0].net).values()];
+  const drops = [];
+  for (const column of columns) {
+    for (const { offset, links } of entriesOf(column))
+      drops.push({ x: x + column.offset + offset, links });
+  }
+  const fans = link.backwards ? drops.map((drop) => [drop]) : [drops];
   routeChannel(leaveBottom(node, fans), skyline);
-  const top = skyline.depth(x, x + width) + ENTRY;
+  const top = skyline.depth(x, x + width) + headroomOf(columns);
   for (const column of columns) placeColumn(column, x + column.offset, top, skyline);
 };
 

@@ -2,7 +2,10 @@ import { indexById } from '../../lists.js';
 import { compareNames } from '../../text.js';
 import { boxFor, labelFor } from '../metrics.js';
 import { circularLinks } from './cycles.js';
+import { maxOf } from './numbers.js';
 import { makeRoomForPorts } from './ports.js';
+
+const EVEN_BOXES = { maxNodes: 30, maxHeight: 72 };
 
 const compareExactly = (a, b) => Number(a > b) - Number(a < b);
 
@@ -17,6 +20,15 @@ const compareLinks = (a, b) =>
 const toNode = (entity) => {
   const { width, height } = boxFor(entity);
   return { id: entity.id, name: entity.legalName, width, height, ins: [], outs: [], loops: [] };
+};
+
+/** A small chart looks tidier with boxes of one height, though not that of an outsize name. */
+const evenHeights = (nodes) => {
+  const common = Math.min(
+    EVEN_BOXES.maxHeight,
+    maxOf(nodes, (node) => node.height),
+  );
+  for (const node of nodes) node.height = Math.max(node.height, common);
 };
 
 const fromTopToBottom = (nodes) => {
@@ -50,7 +62,6 @@ export const buildGraph = ({ rootId, entities, holdings, upward, circularWord })
     held: nodeOf(entityId),
     percent: percent ?? 0,
     text: label ?? `${percent}%`,
-    points: [],
   }));
 
   const alphabetical = [...nodes].sort(compareNodes);
@@ -72,6 +83,7 @@ export const buildGraph = ({ rootId, entities, holdings, upward, circularWord })
       link.target.ins.push(link);
     }
   }
+  if (nodes.length <= EVEN_BOXES.maxNodes) evenHeights(nodes);
   nodes.forEach(makeRoomForPorts);
   return { nodes, links, sorted: fromTopToBottom(alphabetical) };
 };

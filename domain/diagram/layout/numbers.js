@@ -1,10 +1,21 @@
-export const sumOf = (items, valueOf) => items.reduce((sum, item) => sum + valueOf(item), 0);
+// Counted loops, because without a JIT they run about twice as fast as `reduce` or `for…of`.
 
-export const maxOf = (items, valueOf) =>
-  items.reduce((max, item) => Math.max(max, valueOf(item)), -Infinity);
+export const sumOf = (items, valueOf) => {
+  let sum = 0;
+  for (let index = 0; index < items.length; index += 1) sum += valueOf(items[index]);
+  return sum;
+};
 
-export const minOf = (items, valueOf) =>
-  items.reduce((min, item) => Math.min(min, valueOf(item)), Infinity);
+export const maxOf = (items, valueOf, least = -Infinity) => {
+  let max = least;
+  for (let index = 0; index < items.length; index += 1) {
+    const value = valueOf(items[index]);
+    if (value > max) max = value;
+  }
+  return max;
+};
+
+export const minOf = (items, valueOf) => -maxOf(items, (item) => -valueOf(item));
 
 /** The first item of the lowest cost. */
 export const cheapest = (items, costOf) => {

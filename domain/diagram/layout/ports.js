@@ -9,8 +9,11 @@ const LEAST_JOG = 24;
 const LOOP_HEIGHT = LABEL_HEIGHT + 12;
 const UNYIELDING = 1e6;
 
-export const countNets = (links) =>
-  links.length < 2 ? links.length : new Set(links.map((link) => link.net)).size;
+/** How many nets there are among links that leave one box. */
+export const countNets = (links) => {
+  const alone = sumOf(links, (link) => (link.backwards ? 1 : 0));
+  return alone < links.length ? alone + 1 : alone;
+};
 
 const labelsWidth = (links) => sumOf(links, ({ label }) => label.width + LABEL_GAP) - LABEL_GAP;
 
@@ -57,7 +60,7 @@ export const leaveBottom = (node, fans) => {
   });
   return spread(wishes, min, max).map((x, index) => {
     for (const { links } of fans[index]) {
-      for (const link of links) link.points.push({ x, y: node.y + node.height });
+      for (const link of links) link.points = [{ x, y: node.y + node.height }];
     }
     return { x, drops: fans[index] };
   });
@@ -87,8 +90,12 @@ export const drawLoops = (node) => {
   for (const link of node.loops) {
     const turn = side + ARROW_ROOM + link.label.width / 2;
     const bottom = top + LOOP_HEIGHT;
-    link.points.push({ x: side, y: top }, { x: turn, y: top });
-    link.points.push({ x: turn, y: bottom }, { x: side, y: bottom });
+    link.points = [
+      { x: side, y: top },
+      { x: turn, y: top },
+      { x: turn, y: bottom },
+      { x: side, y: bottom },
+    ];
     centreLabel(link, turn, top + LOOP_HEIGHT / 2);
     top = bottom + LINE_GAP;
   }
