@@ -9,6 +9,9 @@ export const ONE = { low: 1n, high: 1n, over: 1n };
 
 const FIRST_PRECISION_BITS = 128n;
 
+// Reducing a longer fraction costs more than it saves.
+const WORTH_REDUCING = 1n << 1024n;
+
 export const votingFraction = ({ votes, totalVotes }) => ({
   low: votes,
   high: votes,
@@ -31,7 +34,7 @@ const arithmeticTo = (bits) => {
 
   const fraction = (low, high, over) => {
     if (over === 0n) return { low: 0n, high: 0n, over };
-    const divisor = low === high ? greatestCommonDivisor(over, low) : 1n;
+    const divisor = low === high && over < WORTH_REDUCING ? greatestCommonDivisor(over, low) : 1n;
     return within(low / divisor, high / divisor, over / divisor);
   };
 
@@ -49,19 +52,29 @@ const arithmeticTo = (bits) => {
   };
 };
 
-const roundsOneWay = ({ low, high, over }) =>
-  over > 0n && (low === high || formatPercent(low, over) === formatPercent(high, over));
+const bitsOf = (whole) => BigInt(whole.toString(2).length);
+
+// By Cramer's rule, a sum's denominator is at most the product of the entities' total votes. So a
+// sum, or a sum times one stake, is either on a half-way point or over 2^-bits away from it.
+const separationBits = (stakes) => {
+  const sizes = new Map(stakes.map(({ entityId, totalVotes }) => [entityId, bitsOf(totalVotes)]));
+  const largest = [...sizes.values()].reduce((a, b) => (a > b ? a : b));
+  return [...sizes.values()].reduce((a, b) => a + b, largest + bitsOf(20_000));
+};
 
 /**
- * Runs `calculate(arithmetic)` at a rising precision until no percentage that it asked for could
- * round either way. One that lies on a half-way point is therefore worked out exactly.
+ * Runs `calculate(arithmetic)` on these stakes at a rising precision, until each percentage that it
+ * asked for either rounds one way or is proved to lie on a half-way point, which rounds up.
  */
-export const withCertainRounding = (calculate) => {
+export const withCertainRounding = (stakes, calculate) => {
+  const separation = separationBits(stakes);
   for (let bits = FIRST_PRECISION_BITS; ; bits *= 4n) {
     let isCertain = true;
-    const percent = (value) => {
-      isCertain &&= roundsOneWay(value);
-      return formatPercent(value.low, value.over);
+    const percent = ({ low, high, over }) => {
+      const rounded = formatPercent(high, over);
+      isCertain &&=
+        over > 0n && (high - low <= over >> separation || formatPercent(low, over) === rounded);
+      return rounded;
     };
     const shortPercent = (value) => {
       const rounded = percent(value);

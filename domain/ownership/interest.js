@@ -17,7 +17,7 @@ const votingInterest = (ownership, holderId, entityId) => {
     weight: votingFraction(stake),
   }));
 
-  return withCertainRounding((arithmetic) => {
+  return withCertainRounding(stakes, (arithmetic) => {
     const { multiply, percent, shortPercent } = arithmetic;
     const interests = sumChains(holderId, links, arithmetic);
     const parts = lastSteps

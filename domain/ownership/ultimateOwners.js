@@ -38,7 +38,7 @@ export const ultimateOwners = (ownership, entityId) => {
     .filter((stake) => !atTop.has(stake.entityId))
     .map((stake) => ({ from: stake.entityId, to: stake.holderId, weight: votingFraction(stake) }));
 
-  const owners = withCertainRounding((arithmetic) => {
+  const owners = withCertainRounding(stakes, (arithmetic) => {
     const sums = sumChains(entityId, links, arithmetic);
     return tops
       .map((top) => [top, top.ids.map((id) => sums.get(id) ?? ZERO).reduce(arithmetic.add)])

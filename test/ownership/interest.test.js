@@ -127,16 +127,24 @@ test('a half-way figure rounds up, through a loop too, and one a hair below roun
   assert.equal(answer(owned([...third, ...justUnder]), 'A', 'C'), '1.00%');
 });
 
-test('a half-way figure is exact after fractions too long for the first precision', () => {
+test('a half-way figure rounds up after fractions too long to keep exact', () => {
   // The top of the lattice is partly held by its foot, and every vote leads back to P.
   const ownership = owned([
     ...part('A', 'P', 201, 20_000),
     ...['L0', 'R0'].map((id) => ['P', id, 999_983]),
-    ['L12', 'L0', 7],
-    ['R12', 'R0', 11],
-    ...lattice(12),
+    ['L60', 'L0', 7],
+    ['R60', 'R0', 11],
+    ...lattice(60),
   ]);
-  assert.equal(answer(ownership, 'A', 'L12'), '1.01%');
+  assert.equal(answer(ownership, 'A', 'L60'), '1.01%');
+});
+
+test('a figure 2^-200 below a half-way point rounds down', () => {
+  const diluted = [1, 2, 3, 4].flatMap((level) => [
+    [`E${level - 1}`, `E${level}`, 1],
+    ['P', `E${level}`, 2 ** 50],
+  ]);
+  assert.equal(answer(owned([...part('A', 'P', 201, 20_000), ...diluted]), 'A', 'E4'), '1.00%');
 });
 
 test('5,000 entities with 2^2500 chains between top and foot are summed', () => {
