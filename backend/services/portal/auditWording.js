@@ -47,6 +47,7 @@ export const AUDITED_ACTIONS = {
   set_password: 'Set a password',
   sign_in: 'Signed in',
   sign_out: 'Signed out',
+  add_version: 'Uploaded a version',
   view: 'Viewed',
   void: 'Voided',
   withdraw: 'Withdrew',
