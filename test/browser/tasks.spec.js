@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { acknowledgeDecisions, connectDesktop } from '../../dev/desktop/standIn.js';
-import { test as base, button, expect, field, shown } from '../support/browser.js';
+import { test as base, button, expect, field, shown, tab } from '../support/browser.js';
 import { createTestDesktop } from '../support/desktop.js';
 import { processed } from '../support/files.js';
 
@@ -11,9 +11,15 @@ const test = base.extend({
     await provide(desktop);
     await stop();
   },
+
+  stepOnScreen: async ({ page, firm, desktop, signIn }, provide) => {
+    const step = await desktop.handOver();
+    await signIn(firm.attorney, `tasks/${step.id}`);
+    await expect(shown(page, 'Page 1 of 1')).toBeVisible();
+    await provide(step);
+  },
 });
 
-const tab = (page, name) => page.getByRole('tab', { name });
 const choice = (page, name) => page.getByRole('radio', { name });
 const submit = (page) => button(page, 'Submit and return to desktop');
 
@@ -101,13 +107,9 @@ test('acceptance 7: an offline approval is returned after reconnecting', async (
 
 test('a decision on version 1 is refused once version 2 has arrived, and keeps its comment', async ({
   page,
-  firm,
   desktop,
-  signIn,
+  stepOnScreen: step,
 }) => {
-  const step = await desktop.handOver();
-  await signIn(firm.attorney, `tasks/${step.id}`);
-  await expect(shown(page, 'Page 1 of 1')).toBeVisible();
   await goOffline(page);
   await decide(page, 'Approve', 'Fine at $100.');
   await desktop.putDocument(step.ref, 'The price is $900.');
@@ -127,13 +129,9 @@ test('a decision on version 1 is refused once version 2 has arrived, and keeps i
 test('a version that arrives during reading must be opened first, and its redline works offline', async ({
   page,
   backend,
-  firm,
   desktop,
-  signIn,
+  stepOnScreen: step,
 }) => {
-  const step = await desktop.handOver();
-  await signIn(firm.attorney, `tasks/${step.id}`);
-  await expect(shown(page, 'Page 1 of 1')).toBeVisible();
   await choice(page, 'Approve').click();
   await goOffline(page);
   const { versions } = await desktop.putDocument(step.ref, 'The price is $900.');
@@ -154,13 +152,9 @@ test('a version that arrives during reading must be opened first, and its redlin
 
 test('a task that the desktop completed first says so and is read-only', async ({
   page,
-  firm,
   desktop,
-  signIn,
+  stepOnScreen: step,
 }) => {
-  const step = await desktop.handOver();
-  await signIn(firm.attorney, `tasks/${step.id}`);
-  await expect(shown(page, 'Page 1 of 1')).toBeVisible();
   await goOffline(page);
   await field(page, 'Comment').fill('Who signs?');
   await button(page, 'Post comment only').click();
