@@ -38,7 +38,7 @@ test('a transfer moves the cap table, and voiding it moves it back', async ({ pa
   await expect(row(page, 'Ann Archer')).toContainText('15.00%');
 
   await button(page, /Share ledger/).click();
-  await button(page.getByRole('group', { name: /^Transferred 100 shares/ }), 'Void').click();
+  await button(page.getByRole('group', { name: /^Transferred 100 shares/ }), 'Void…').click();
   await field(page, 'Reason').fill('Never signed');
   await button(page, 'Void entry').click();
   await expect(shown(page, 'Void: Never signed')).toBeVisible();

@@ -6,8 +6,10 @@ import { colors, space, type } from '../../styles/theme.js';
 /** A text box, with room for something `before` and `after` the text. */
 const Input = ({ label, invalid, before, after, onBlur, ...props }) => {
   const [isFocused, setFocused] = useState(false);
+  const ringColor = invalid ? colors.danger : colors.accent;
+  const ring = { borderColor: ringColor, boxShadow: `0 0 0 1px ${ringColor}` };
   return (
-    <View style={[common.control, isFocused && styles.focused, invalid && common.invalid]}>
+    <View style={[common.control, invalid && common.invalid, isFocused && ring]}>
       {before}
       <TextInput
         aria-label={label}
@@ -28,7 +30,6 @@ const Input = ({ label, invalid, before, after, onBlur, ...props }) => {
 };
 
 const styles = StyleSheet.create({
-  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   text: {
     flex: 1,
     minWidth: 0,
