@@ -49,8 +49,15 @@ const nameIn = (connectionString) =>
 export const createDatabase = (url) =>
   onServer(`CREATE DATABASE ${nameIn(url)} ENCODING 'UTF8' TEMPLATE template0`);
 
-export const dropDatabase = (url) =>
-  onServer(`DROP DATABASE IF EXISTS ${nameIn(url)} WITH (FORCE)`);
+// Not WITH (FORCE), which an ordinary role is refused while autovacuum is at work there.
+export const dropDatabase = async (url) => {
+  await queryOnce(
+    url,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
+  );
+  await onServer(`DROP DATABASE ${nameIn(url)}`);
+};
 
 const NO_SUCH_DATABASE = '3D000';
 
