@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { compareDates } from '../../../domain/dates.js';
 import { DOCUMENT_CATEGORIES } from '../../../domain/records/collections.js';
+import Badge from '../../components/basics/Badge.js';
 import Button from '../../components/basics/Button.js';
 import Select from '../../components/forms/Select.js';
 import EmptyState from '../../components/layout/EmptyState.js';
@@ -43,7 +44,14 @@ const DocumentsSection = ({ book, scope, canEdit }) => {
         document.fileVersion > 1 && t('documents.version', { number: document.fileVersion }),
         formatBytes(document.sizeBytes),
       )}
-      badges={<UnsyncedBadge record={document} />}
+      badges={
+        <>
+          {document.searchable === false && (
+            <Badge icon="magnify-close" label={t('search.notSearchable')} />
+          )}
+          <UnsyncedBadge record={document} />
+        </>
+      }
       action={<DocumentMenu document={document} version={document} canEdit={canEdit} />}
       onPress={() =>
         navigation.navigate('Document', { entityId: scope.entityId, documentId: document.id })
