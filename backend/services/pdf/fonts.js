@@ -6,6 +6,7 @@ const FONT_FILES = {
   sans: 'dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf',
   sansBold: 'dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf',
   serif: 'dejavu-fonts-ttf/ttf/DejaVuSerifCondensed.ttf',
+  eastAsian: '@fontsource/unifontex/files/unifontex-latin-400-normal.woff',
 };
 
 /** Adds a font to the PDF. Only the letters that are drawn with it end up in the file. */
