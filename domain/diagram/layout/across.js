@@ -6,8 +6,11 @@ import { pitch, weld } from './weld.js';
 
 const ROUNDS = 6;
 const ELBOW_ROOM = 1.06;
+const LEAST_WIDTH = 1.5 * PAGE.width;
 const LANE_PULL = 4;
 const INERTIA = 0.01;
+// Far more than a real group takes. A worse tangle keeps some jogs, and is spared a long wait.
+const MAX_PUSHES = 500_000;
 
 const pitchBefore = (row, order) => (order > 0 ? pitch(row[order - 1], row[order]) : 0);
 
@@ -85,7 +88,7 @@ export const placeAcross = (rows) => {
     rows,
     (row) => sumOf(row, ({ order }) => pitchBefore(row, order)) + row[row.length - 1].width,
   );
-  const width = Math.ceil(Math.max(widest * ELBOW_ROOM, 1.5 * PAGE.width));
+  const width = Math.ceil(Math.max(widest * ELBOW_ROOM, LEAST_WIDTH));
   for (const cell of cells) Object.assign(cell, { x: (width - cell.width) / 2, group: [cell] });
   for (const tie of ties) {
     tie.rest = restOf(tie);
@@ -93,10 +96,9 @@ export const placeAcross = (rows) => {
   }
 
   const downAndUp = [...rows, ...rows.slice(0, -1).reverse()];
-  for (let round = 0; round < Math.min(ROUNDS, 2 * rows.length - 1); round += 1)
-    for (const row of downAndUp) relax(row, width);
+  for (let round = 0; round < ROUNDS; round += 1) for (const row of downAndUp) relax(row, width);
 
-  const page = { rows, width };
+  const page = { rows, width, pushesLeft: MAX_PUSHES };
   const straightenAll = (some) => {
     some.sort((a, b) => Math.abs(slant(a)) - Math.abs(slant(b)));
     for (const tie of some) straighten(page, tie);

@@ -1,5 +1,6 @@
 import { routeChannel } from './channel.js';
 import { entriesOf, headroomOf } from './columns.js';
+import { maxOf } from './numbers.js';
 import { drawLoops, enterSide, enterTop, leaveBottom } from './ports.js';
 import { createSkyline } from './skyline.js';
 import { ENTRY, EXIT, LINE_GAP, STACK_GAP } from './spacing.js';
@@ -58,10 +59,14 @@ const wiresFrom = ({ node, x, fans }) => {
  */
 export const placeDown = (rows) => {
   const skyline = createSkyline();
+  const topOf = ({ x, width }) => skyline.depth(x, x + width) + ENTRY;
+  let lowest = 0;
   for (const row of rows) {
-    const lowestFirst = row
-      .filter((cell) => !cell.isLane)
-      .map((cell) => ({ cell, top: skyline.depth(cell.x, cell.x + cell.width) + ENTRY }))
+    const cells = row.filter((cell) => !cell.isLane);
+    lowest = maxOf(cells, topOf, lowest);
+    // A box that nothing holds would otherwise rise to the top of the sheet.
+    const lowestFirst = cells
+      .map((cell) => ({ cell, top: cell.ins.length > 0 ? topOf(cell) : lowest }))
       .sort((a, b) => b.top - a.top);
     let y = Infinity;
     for (const { cell, top } of lowestFirst) {

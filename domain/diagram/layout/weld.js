@@ -9,14 +9,17 @@ export const pitch = (left, right) =>
 
 /**
  * How far each group moves if `group` goes `distance` and pushes its neighbours along, or nothing
- * if that would move `fixed` or leave the page.
+ * if that would move `fixed`, leave the page or take more pushes than are left.
  */
-const planPush = ({ rows, width }, group, distance, fixed) => {
+const planPush = (page, group, distance, fixed) => {
+  const { rows, width } = page;
   const step = Math.sign(distance);
   const moves = new Map([[group, Math.abs(distance)]]);
   const pending = new Set([group]);
   for (const pushing of pending) {
     pending.delete(pushing);
+    page.pushesLeft -= pushing.length;
+    if (page.pushesLeft < 0) return null;
     for (const cell of pushing) {
       const x = cell.x + step * moves.get(pushing);
       if (x < 0 || x + cell.width > width) return null;
