@@ -6,6 +6,7 @@ import { PORTAL_VIEWS, portalErrorPage, portalPages } from './middleware/portalP
 import { signInLimiter } from './middleware/rateLimiter.js';
 import { noStore, securityHeaders } from './middleware/securityHeaders.js';
 import auth from './routes/auth.js';
+import bookExports from './routes/bookExports.js';
 import desktop from './routes/desktop.js';
 import comparisons from './routes/comparisons.js';
 import documents from './routes/documents.js';
@@ -38,6 +39,7 @@ export const createApp = (context, extraRouters) => {
   app.use('/admin', portalPages);
   app.use(['/auth', '/admin/sign-in'], signInLimiter(context));
   app.use(documents);
+  app.use(bookExports);
   app.use(records);
   app.use(rooms);
   app.use(comparisons);
