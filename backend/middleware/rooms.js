@@ -38,9 +38,12 @@ export const requireClientEdit = guard(({ context, actor, seat, body }) =>
   requireClient(context, actor, (seat?.room ?? parse(newRoomsClient, body)).clientId, 'edit'),
 );
 
-/** Where `:id` is a room's document, sets `req.seat` and `req.document`. */
+/**
+ * Where `:id` is a room's document, sets `req.seat` and `req.document`. A hidden document and one
+ * that does not exist both stop here, so that no later check can tell them apart.
+ */
 export const findRoomOfDocument = guard(async (req) => {
-  const roomId = await roomIdOf(req.context, req.params.id);
+  const roomId = await roomIdOf(req.context, req.actor, req.params.id);
   if (!roomId) return;
   await takeSeat(req, roomId);
   req.document = await findDocument(req.context, req.seat, req.params.id);

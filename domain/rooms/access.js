@@ -40,11 +40,15 @@ export const audienceOfAddition = (room, chosen) => {
   return isInFirm(room) ? [] : [room.party];
 };
 
-/** Which of a document's readers see a new version of it. */
-export const audienceOfVersion = (room, chosen = EVERYONE) => {
-  if (room.isOwner) return chosen;
-  return isInFirm(room) ? EVERYONE : [room.party];
-};
+/** For the firm's participants: whether some version of a document is kept from some of its readers. */
+export const hasPrivateDrafts = ({ versions }) =>
+  versions.some(({ audience }) => audience !== EVERYONE);
+
+/** Which of a document's readers see a new version. A colleague's may answer one party's own draft. */
+export const audienceOfVersion = (room, document, chosen = EVERYONE) =>
+  room.isOwner || !isInFirm(room) || hasPrivateDrafts(document)
+    ? audienceOfAddition(room, chosen)
+    : EVERYONE;
 
 /** "bidder a" is the "Bidder A" that the room already knows. */
 export const spellParty = (known, name) =>

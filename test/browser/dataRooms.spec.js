@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { unzipSync } from 'fflate';
 import { linkIn } from '../../dev/mailCatcher.js';
 import { addDays, todayIn } from '../../domain/dates.js';

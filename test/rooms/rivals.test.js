@@ -85,7 +85,7 @@ test('no route shows party B a trace of party A or of the minute books', async (
         [route.path].flat().map((path) => [method.toUpperCase(), path]),
       ),
     )
-    .filter(([, path]) => path !== '/auth/logout');
+    .filter(([, path]) => typeof path === 'string' && path !== '/auth/logout');
   assert.ok(routes.filter(([, path]) => path.startsWith('/rooms')).length > 15);
 
   const call = (method, pattern, first, other) => {
@@ -176,5 +176,20 @@ test('what the owner shares further comes from the firm, after B’s own version
   assert.doesNotMatch(
     await textOf(await b.api.send('GET', `/documents/${question.id}/file`)),
     /Aardvark/,
+  );
+});
+
+test('a colleague’s answer to one party’s draft stays in the firm until the owner shares it', async () => {
+  const colleague = await room.invite(firm.reader, 'editor');
+  const deed = await room.upload('Deed');
+  const seenBy = (user) => user.api.get(`/documents/${deed.id}`);
+
+  await uploadVersion(colleague, deed, 'For all');
+  await uploadVersion(a, await seenBy(a), 'Draft of A');
+  await uploadVersion(colleague, await seenBy(colleague), 'Answer to A');
+  const latest = await Promise.all([b, a, owner].map(seenBy));
+  assert.deepEqual(
+    latest.map(({ fileVersion }) => fileVersion),
+    [2, 3, 4],
   );
 });

@@ -44,7 +44,12 @@ const RoomModal = ({ room, clients = [], onCreated, onClose }) => {
           options={clients.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}
-      <DateField name="expiresOn" label={t('rooms.expiry')} hint={t('rooms.expiryHint')} />
+      <DateField
+        name="expiresOn"
+        label={t('rooms.expiry')}
+        hint={t('rooms.expiryHint')}
+        placeholder={t('rooms.noExpiry')}
+      />
     </FormModal>
   );
 };

@@ -1,4 +1,4 @@
-import { EVERYONE, standingOf } from '../../../domain/rooms/access.js';
+import { EVERYONE, isInFirm, standingOf } from '../../../domain/rooms/access.js';
 import { formatDate } from '../../locales/format.js';
 import { t } from '../../locales/i18n.js';
 
@@ -18,6 +18,10 @@ export const audienceText = (audience) => {
   if (audience.length === 0) return t('rooms.audience.firm');
   return t('rooms.audience.only', { parties: audience.join(', ') });
 };
+
+/** Who sees what an editor adds, since only the owner chooses. */
+export const ownSideText = (room) =>
+  t(isInFirm(room) ? 'rooms.audience.firmSide' : 'rooms.audience.ownSide', { firm: room.firmName });
 
 /** "3.1 Port lease". What is waiting to sync, or was removed, has no number. */
 export const numbered = (number, name) =>

@@ -103,7 +103,7 @@ export const uploadRoomVersion = async ({ queue }, room, document, { file, audie
       collection: 'roomDocuments',
       recordId: document.id,
       baseVersion: document.version,
-      payload: parse(newVersionSchema, { audience: audienceOfVersion(room, audience) }),
+      payload: parse(newVersionSchema, { audience: audienceOfVersion(room, document, audience) }),
       label: document.title,
       file,
     },

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
-import { degrees, grayscale, PDFName, PDFStream } from '@cantoo/pdf-lib';
+import { deflateSync } from 'node:zlib';
+import { degrees, grayscale, PDFName, PDFRawStream } from '@cantoo/pdf-lib';
 import * as fontkit from 'fontkit';
 import sharp from 'sharp';
 import { isImage } from '../../../../domain/uploads.js';
@@ -42,8 +43,10 @@ const marksFor = ({ width, height }, unitWidth) => {
 // A file attached inside a PDF would be an unstamped original.
 const dropAttachments = ({ context }) => {
   for (const [ref, object] of context.enumerateIndirectObjects()) {
-    const type = object instanceof PDFStream && object.dict.get(PDFName.of('Type'));
-    if (type === PDFName.of('EmbeddedFile')) context.assign(ref, context.stream(''));
+    const type = object instanceof PDFRawStream && object.dict.get(PDFName.of('Type'));
+    if (type === PDFName.of('EmbeddedFile')) {
+      context.assign(ref, PDFRawStream.of(object.dict, deflateSync('')));
+    }
   }
 };
 

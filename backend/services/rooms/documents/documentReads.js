@@ -47,10 +47,17 @@ export const findDocument = async (context, seat, id, options) => {
   return document;
 };
 
-/** The room that a Document belongs to, or nothing if it is a minute book's. */
-export const roomIdOf = async ({ db }, documentId) =>
-  (await firstRow(db, 'SELECT room_id FROM room_documents WHERE document_id = $1', [documentId]))
-    ?.room_id;
+/** The room that a Document is in, or null if it is in a minute book of one of the actor's clients. */
+export const roomIdOf = async ({ db }, actor, documentId) => {
+  const document = await firstRow(
+    db,
+    `SELECT room_id FROM documents d WHERE id = $1 AND (room_id IS NOT NULL
+       OR EXISTS (SELECT FROM access WHERE user_id = $2 AND client_id = d.client_id))`,
+    [documentId, actor.userId],
+  );
+  if (!document) throw notFound();
+  return document.room_id;
+};
 
 // To an outsider, whatever did not come from their own party came from the firm.
 const versionShownTo = (room, document, version) => {

@@ -45,16 +45,17 @@ const addVersion = async (tx, seat, { id, audience }, file) => {
        updated_at = now(), updated_by_name = $2 WHERE id = $1`,
     [id, seat.member.name],
   );
-  const version = { id, action: 'edit', audience: audienceOfVersion(seat.room, audience) };
-  return placeFile(tx, seat, version, file);
+  return placeFile(tx, seat, { id, action: 'edit', audience }, file);
 };
 
 // Each takes a target, `{id, baseVersion, audience}`. An outsider's `baseVersion` counts only the
 // versions that they see, so a rival's upload never causes a conflict.
 
 export const uploadVersion = async (tx, seat, target, upload) => {
-  requireVersion(await readRoomDocument(tx, seat, target.id), target.baseVersion);
-  return addVersion(tx, seat, target, await keepUpload(tx, upload));
+  const document = await readRoomDocument(tx, seat, target.id);
+  requireVersion(document, target.baseVersion);
+  const audience = audienceOfVersion(seat.room, document, target.audience);
+  return addVersion(tx, seat, { ...target, audience }, await keepUpload(tx, upload));
 };
 
 export const updateFromMinuteBook = async (tx, seat, target) => {

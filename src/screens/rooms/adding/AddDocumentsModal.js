@@ -1,6 +1,5 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { isInFirm } from '../../../../domain/rooms/access.js';
 import { DEFAULT_FOLDER } from '../../../../domain/rooms/schemas.js';
 import Notice from '../../../components/basics/Notice.js';
 import FormModal from '../../../components/modals/FormModal.js';
@@ -8,6 +7,7 @@ import { useDevice } from '../../../hooks/useDevice.js';
 import { addDocuments } from '../../../services/rooms/roomCommands.js';
 import AudienceField from '../fields/AudienceField.js';
 import NameField from '../fields/NameField.js';
+import { ownSideText } from '../roomText.js';
 import ItemsField from './ItemsField.js';
 
 const AddDocumentsModal = ({ contents, onClose }) => {
@@ -17,7 +17,6 @@ const AddDocumentsModal = ({ contents, onClose }) => {
   const form = useForm({
     defaultValues: { items: [], folder: folders[0] ?? DEFAULT_FOLDER, audience: null },
   });
-  const ownSide = isInFirm(room) ? 'rooms.audience.firmSide' : 'rooms.audience.ownSide';
 
   return (
     <FormModal
@@ -33,7 +32,7 @@ const AddDocumentsModal = ({ contents, onClose }) => {
       {room.isOwner ? (
         <AudienceField parties={parties} />
       ) : (
-        <Notice icon="lock-outline" message={t(ownSide, { firm: room.firmName })} />
+        <Notice icon="lock-outline" message={ownSideText(room)} />
       )}
     </FormModal>
   );

@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { EVERYONE, isInFirm } from '../../../../domain/rooms/access.js';
+import { EVERYONE, hasPrivateDrafts, isInFirm } from '../../../../domain/rooms/access.js';
 import Notice from '../../../components/basics/Notice.js';
 import Text from '../../../components/basics/Text.js';
 import FileField from '../../../components/forms/FileField.js';
@@ -8,16 +8,16 @@ import FormModal from '../../../components/modals/FormModal.js';
 import { useDevice } from '../../../hooks/useDevice.js';
 import { uploadRoomVersion } from '../../../services/rooms/roomCommands.js';
 import AudienceField from '../fields/AudienceField.js';
+import { ownSideText } from '../roomText.js';
 
 const RoomVersionModal = ({ contents: { room, parties }, document, onClose }) => {
   const { t } = useTranslation();
   const device = useDevice();
   // Once a party has its own draft, the answer to it must not go to everyone by default.
-  const isCommonToAll = document.versions.every(({ audience }) => audience === EVERYONE);
+  const isCommonToAll = isInFirm(room) && !hasPrivateDrafts(document);
   const form = useForm({
     defaultValues: { file: null, audience: isCommonToAll ? EVERYONE : null },
   });
-  const whoSees = isInFirm(room) ? 'rooms.audience.allReaders' : 'rooms.audience.ownSide';
 
   return (
     <FormModal
@@ -34,7 +34,7 @@ const RoomVersionModal = ({ contents: { room, parties }, document, onClose }) =>
       {room.isOwner ? (
         <AudienceField ofVersion parties={parties} />
       ) : (
-        <Notice message={t(whoSees, { firm: room.firmName })} />
+        <Notice message={isCommonToAll ? t('rooms.audience.allReaders') : ownSideText(room)} />
       )}
     </FormModal>
   );
