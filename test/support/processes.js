@@ -56,5 +56,5 @@ export const startServerProcess = async (settings) => {
     child.kill(signal);
     return (await closed)[0];
   };
-  return { url, env, stop, output: () => output };
+  return { url, env, pid: child.pid, stop, output: () => output };
 };
