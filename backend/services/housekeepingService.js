@@ -9,6 +9,7 @@ const EXPIRED = [
   'challenges WHERE expires_at < now()',
   'password_links WHERE expires_at < now()',
   'throttles WHERE resets_at < now()',
+  'staged_imports WHERE expires_at < now()',
   `sessions s WHERE NOT (${SESSION_IS_LIVE})`,
 ];
 

@@ -70,6 +70,14 @@ test('a new or deleted definition is marked from its own quotation mark to its o
   ]);
 });
 
+test('new wording stays in its own clause when the next clause is deleted', () => {
+  const before = ['Price means cap over all stock.', 'Options are rights, vested or not.'];
+  assert.deepEqual(redline(before, ['Price means fair value, less the discount.']), [
+    'Price means [-cap over all stock-] {+fair value, less the discount+}.',
+    '[-Options are rights, vested or not.-]',
+  ]);
+});
+
 for (const footer of [
   (n) => `${n}`,
   (n) => `- ${n} -`,

@@ -74,10 +74,11 @@ const aligned = (changes, before, after) => {
 };
 
 // Where a clause was reworded and the next ones deleted, the full stop that stays is the first one's.
-const byClause = (change, before) => {
+const byClause = (change, next, before) => {
   const { a, aEnd, b, bEnd } = change;
   const end = a + before.slice(a + 1, aEnd).findIndex(({ opens }) => opens);
-  if (b === bEnd || end < a || before[end].key !== before[aEnd]?.key) return change;
+  const keepsStop = end >= a && before[end].key === before[aEnd]?.key && next?.a !== aEnd;
+  if (b === bEnd || !keepsStop) return change;
   return [
     { ...change, aEnd: end },
     { a: end + 1, aEnd: aEnd + 1, b: bEnd + 1, bEnd: bEnd + 1 },
@@ -89,6 +90,7 @@ export const changesBetween = (before, after) => {
   const changes = differences(keysOf(before), keysOf(after)).filter(
     ({ a, aEnd, b, bEnd }) => !isOnlyWrapping(before.slice(a, aEnd), after.slice(b, bEnd)),
   );
-  const clauses = changes.flatMap((change) => byClause(change, before));
-  return bridged(aligned(clauses, before, after), after);
+  return bridged(aligned(changes, before, after), after).flatMap((change, index, all) =>
+    byClause(change, all[index + 1], before),
+  );
 };
