@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { closeContext } from './context.js';
+import { startMakingBooks } from './services/bookPdf/exportJob.js';
 import { startProcessingFiles } from './services/documents/processingService.js';
 import { keepHouse } from './services/housekeepingService.js';
 import { startCheckingLogs } from './services/rooms/log/chainService.js';
@@ -24,6 +25,7 @@ export const serve = async (server, context, extraRouters = []) => {
   server.on('request', app);
   await startProcessingFiles(context);
   startCheckingLogs(context);
+  startMakingBooks(context);
   context.jobs.workHourly('housekeeping', () => keepHouse(context));
 
   const stop = async () => {

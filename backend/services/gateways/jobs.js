@@ -4,7 +4,7 @@ import { inTransaction } from '../../config/database.js';
 import { loggable } from '../../config/logger.js';
 
 // Each queue runs one job at a time on each server, so a slow Word file never holds up a PDF.
-const QUEUES = ['pdf-files', 'office-files', 'housekeeping', 'room-logs'];
+const QUEUES = ['pdf-files', 'office-files', 'housekeeping', 'room-logs', 'minute-books'];
 
 const QUEUE_RULES = {
   // At most one waiting job for each `singletonKey`.
