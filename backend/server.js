@@ -1,13 +1,24 @@
-import { loadSettings } from './config/settings.js';
-import { openContext } from './context.js';
+import { loggable } from './config/logger.js';
 import { listen, serve } from './serve.js';
+import { cannotStart, openContextOrExit } from './startup.js';
 
-const settings = loadSettings();
-const context = await openContext(settings);
-const server = await listen(settings);
+const context = await openContextOrExit();
+const { settings, logger } = context;
+
+// Node's own report would print the error's message, which can quote a client's words.
+process.on('uncaughtException', (error) => {
+  logger.error('Stopped by a fault', loggable(error));
+  process.exit(1);
+});
+
+const server = await listen(settings).catch((error) => cannotStart('HOST and PORT', error));
+
+// Heard every time, because under npm one Ctrl-C arrives twice.
+const askedToStop = new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 const { stop } = await serve(server, context);
-context.logger.info('Listening', { port: server.address().port });
+logger.info('Listening', { port: server.address().port });
 
-await new Promise((resolve) => process.once('SIGTERM', resolve).once('SIGINT', resolve));
-context.logger.info('Draining');
-await stop();
+await askedToStop;
+const stopped = stop();
+logger.info('Draining');
+await stopped;

@@ -6,13 +6,24 @@ import pg from 'pg';
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export const createPool = (databaseUrl, logger) => {
+const SESSION_SETTINGS = [
+  'timezone=UTC',
+  // Compiling a query costs more than running any of ours.
+  'jit=off',
+  // Shorter than the app's own time-out, so that the user hears why.
+  'lock_timeout=15s',
+  // A server that loses power never hangs up, and would keep its locks for hours.
+  'idle_in_transaction_session_timeout=5min',
+];
+
+const openPool = (databaseUrl, logger) => {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     application_name: 'muniment',
     connectionTimeoutMillis: 10_000,
-    // Compiling a query costs more than running any of ours.
-    options: '-c jit=off -c timezone=UTC',
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });
   // A dropped connection fails its query and leaves the pool; unheard, it would end the process.
   pool.on('connect', (client) =>
@@ -20,6 +31,17 @@ export const createPool = (databaseUrl, logger) => {
   );
   pool.on('error', () => {});
   return pool;
+};
+
+/** Transactions have connections of their own, so those that wait for a lock never hold up a read. */
+export const createPool = (databaseUrl, logger) => {
+  const statements = openPool(databaseUrl, logger);
+  const transactions = openPool(databaseUrl, logger);
+  return {
+    query: statements.query.bind(statements),
+    connect: transactions.connect.bind(transactions),
+    end: () => Promise.all([statements.end(), transactions.end()]),
+  };
 };
 
 export const migrate = (databaseUrl, logger) =>

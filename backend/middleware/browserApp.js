@@ -1,5 +1,14 @@
+import { existsSync } from 'node:fs';
 import compression from 'compression';
 import express from 'express';
+import { Refusal } from '../../domain/refusal.js';
+
+const sendApp = (root) => (_req, res) => {
+  if (!existsSync(`${root}/index.html`)) {
+    throw new Refusal('unavailable', 'The browser app is not built. Run “npm run build”.');
+  }
+  res.sendFile('index.html', { root });
+};
 
 /** Serves the browser build. Every address that is not a file is one of the app's own screens. */
 export const browserApp = ({ appDir }) =>
@@ -8,4 +17,4 @@ export const browserApp = ({ appDir }) =>
     .use(compression())
     .use('/_expo', express.static(`${appDir}/_expo`, { immutable: true, maxAge: '1y' }))
     .use(express.static(appDir))
-    .get(/^[^.]*$/, (_req, res) => res.sendFile('index.html', { root: appDir }));
+    .get(/^[^.]*$/, sendApp(appDir));

@@ -12,14 +12,18 @@ const CODES_BY_STATUS = {
   415: ['unsupported_file'],
   429: ['throttled'],
   500: ['internal'],
-  503: ['unavailable', 'delivery_failed', 'storage_failed'],
+  503: ['unavailable', 'busy', 'delivery_failed', 'storage_failed'],
 };
 
 export const statusOf = ({ code }) =>
   Number(Object.keys(CODES_BY_STATUS).find((key) => CODES_BY_STATUS[key].includes(code)) ?? 422);
 
-const DATABASE_DOWN = /^(08...|53300|57P0.|ECONN\w+|EPIPE|ETIMEDOUT)$/;
-const CONNECTION_LOST = /^(Connection terminated|timeout exceeded|Client has encountered)/;
+// SQLSTATE: no connection, a refused login, out of room, shutting down, or a read-only standby.
+const DATABASE_DOWN = /^(08...|28...|53...|57P0.|25006|25P03|ECONN\w+|EPIPE|ETIMEDOUT)$/;
+const CONNECTION_LOST = /^(Connection terminated|Client has encountered)/;
+// A wait for a lock that ran out, or a deadlock.
+const LOCK_NOT_TAKEN = ['55P03', '40P01'];
+const NO_FREE_CONNECTION = /^timeout exceeded/;
 
 const asRefusal = (error) => {
   if (error instanceof Refusal) return error;
@@ -27,8 +31,11 @@ const asRefusal = (error) => {
   if (error.status < 500 && !error.syscall) {
     return new Refusal('bad_request', 'The request could not be read');
   }
+  if (LOCK_NOT_TAKEN.includes(error.code) || NO_FREE_CONNECTION.test(error.message)) {
+    return new Refusal('busy', 'The server is busy with other changes. Try again shortly.');
+  }
   const databaseIsDown =
-    error.syscall === 'connect' ||
+    ['connect', 'getaddrinfo'].includes(error.syscall) ||
     DATABASE_DOWN.test(error.code) ||
     CONNECTION_LOST.test(error.message);
   if (databaseIsDown) {

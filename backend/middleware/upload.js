@@ -1,4 +1,5 @@
 import { rm } from 'node:fs/promises';
+import { finished } from 'node:stream';
 import multer from 'multer';
 import { z } from 'zod';
 import { Refusal } from '../../domain/refusal.js';
@@ -16,7 +17,13 @@ const readForm = multer({
     destination: (req, _file, done) => done(null, req.context.files.incomingDir),
   }),
   defParamCharset: 'utf8',
-  limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 100, fieldSize: 10_000 },
+  limits: {
+    fileSize: MAX_UPLOAD_BYTES,
+    files: 1,
+    fields: 100,
+    fieldSize: 10_000,
+    fieldNestingDepth: 0,
+  },
 }).single('file');
 
 const explain = (error) => {
@@ -31,7 +38,7 @@ export const receiveFile = (req, res, next) => {
   readForm(req, res, (error) => {
     if (error) return next(explain(error));
     if (!req.file) return next(fileMissing());
-    res.once('close', () =>
+    finished(res, () =>
       rm(req.file.path, { force: true }).catch((failure) =>
         req.context.logger.warn('An incoming file was left behind', loggable(failure)),
       ),

@@ -6,15 +6,14 @@ import { text } from 'node:stream/consumers';
 import { listen } from '../../backend/serve.js';
 
 // Away from the checkout, so that a developer's own .env cannot add a real gateway.
-const spawnScript = (script, args, env) =>
-  spawn(process.execPath, [path.resolve(import.meta.dirname, '../..', script), ...args], {
-    cwd: tmpdir(),
-    env: { ...process.env, ...env },
-  });
+const spawnCommand = ([program, ...args], env) =>
+  spawn(program, args, { cwd: tmpdir(), env: { ...process.env, ...env } });
 
-/** Runs one of the project's scripts to its end. */
-export const runScript = async (script, args, env) => {
-  const child = spawnScript(script, args, env);
+const nodeWith = (script) => [process.execPath, path.resolve(import.meta.dirname, '../..', script)];
+
+/** Runs a program to its end. */
+export const runCommand = async (command, env) => {
+  const child = spawnCommand(command, env);
   const [stdout, stderr, [exitCode]] = await Promise.all([
     text(child.stdout),
     text(child.stderr),
@@ -22,6 +21,8 @@ export const runScript = async (script, args, env) => {
   ]);
   return { exitCode, stdout, stderr };
 };
+
+export const runScript = (script, args, env) => runCommand([...nodeWith(script), ...args], env);
 
 const freePort = async () => {
   const server = await listen({ port: 0, host: '127.0.0.1' });
@@ -32,13 +33,13 @@ const freePort = async () => {
 
 /**
  * The production server as a process, on the `env` of `createSurroundings`. The result's `env` is
- * the whole of its settings. `stop(signal)` gives the exit code.
+ * the whole of its settings. `stop(signal)` gives the exit code. A `launcher` is a command that runs it.
  */
-export const startServerProcess = async (settings) => {
+export const startServerProcess = async (settings, launcher = []) => {
   const port = settings.PORT ?? (await freePort());
   const url = `http://127.0.0.1:${port}`;
   const env = { PORT: String(port), PUBLIC_URL: url, ...settings };
-  const child = spawnScript('backend/server.js', [], env);
+  const child = spawnCommand([...launcher, ...nodeWith('backend/server.js')], env);
   const closed = once(child, 'close');
 
   let output = '';
