@@ -2,6 +2,7 @@ import cors from 'cors';
 import express from 'express';
 import { browserApp } from './middleware/browserApp.js';
 import { errorHandler, unknownRoute } from './middleware/errorHandler.js';
+import { jsonBody } from './middleware/jsonBody.js';
 import { PORTAL_VIEWS, portalErrorPage, portalPages } from './middleware/portalPages.js';
 import { signInLimiter } from './middleware/rateLimiter.js';
 import { noStore, securityHeaders } from './middleware/securityHeaders.js';
@@ -35,7 +36,7 @@ export const createApp = (context, extraRouters) => {
   app.use('/app', browserApp(settings));
   app.get('/', (_req, res) => res.redirect(settings.appUrl));
 
-  app.use(noStore, express.json({ limit: '200kb' }));
+  app.use(noStore, jsonBody);
   app.use('/admin', portalPages);
   app.use(['/auth', '/admin/sign-in'], signInLimiter(context));
   app.use(documents);

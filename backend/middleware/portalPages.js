@@ -1,6 +1,7 @@
 import path from 'node:path';
 import cookieParser from 'cookie-parser';
 import express from 'express';
+import { z } from 'zod';
 import * as wording from '../services/portal/wording.js';
 import { explainError } from './errorHandler.js';
 import { cookieOptions, csrfTokenFor, sessionTokenOf } from './portalSession.js';
@@ -11,13 +12,14 @@ const fromRoot = (name) => path.resolve(import.meta.dirname, '../..', name);
 export const PORTAL_VIEWS = [fromRoot('backend/views/admin')];
 
 const NOTICE_COOKIE = 'muniment_notice';
+const noticeSchema = z.object({ text: z.string(), tone: z.string() });
 
 /** Goes to a page, which shows the text once. */
 export const redirectWithNotice = (req, res, to, text, tone = 'success') =>
   res.cookie(NOTICE_COOKIE, { text, tone }, cookieOptions(req)).redirect(303, to);
 
 const takeNotice = (req, res, next) => {
-  res.locals.notice = req.cookies[NOTICE_COOKIE];
+  res.locals.notice = noticeSchema.safeParse(req.cookies[NOTICE_COOKIE]).data;
   if (res.locals.notice) res.clearCookie(NOTICE_COOKIE, cookieOptions(req));
   next();
 };

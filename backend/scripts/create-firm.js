@@ -1,8 +1,8 @@
 import { parseArgs } from 'node:util';
 import { Refusal } from '../../domain/refusal.js';
 import { inTransaction } from '../config/database.js';
-import { loadSettings } from '../config/settings.js';
-import { closeContext, openContext } from '../context.js';
+import { closeContext } from '../context.js';
+import { openContextOrExit } from '../startup.js';
 import { consoleActor, createFirm } from '../services/accounts/firmService.js';
 import { mailWelcome } from '../services/accounts/memberService.js';
 import { createPasswordLink, INVITATION_DAYS } from '../services/accounts/passwordService.js';
@@ -22,7 +22,7 @@ if (OPTIONS.some((name) => !values[name])) {
   process.exit(1);
 }
 
-const context = await openContext(loadSettings());
+const context = await openContextOrExit();
 
 const create = async (tx) => {
   const firm = await createFirm(tx, { name: values.name, timeZone: values['time-zone'] });

@@ -2,8 +2,8 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { Refusal } from '../../domain/refusal.js';
 import { allRows, inTransaction } from '../config/database.js';
-import { loadSettings } from '../config/settings.js';
-import { closeContext, openContext } from '../context.js';
+import { closeContext } from '../context.js';
+import { openContextOrExit } from '../startup.js';
 import { consoleActor } from '../services/accounts/firmService.js';
 import { describeCell, describeCounts, describeOutcome } from '../services/import/describe.js';
 import { applyImport, previewImport } from '../services/import/importService.js';
@@ -93,7 +93,7 @@ try {
     const rows = reading.rows.map(({ values }) => values);
     console.log(JSON.stringify(rows, null, 2));
   } else {
-    const context = await openContext(loadSettings());
+    const context = await openContextOrExit();
     await importInto(context, reading, command).finally(() => closeContext(context));
   }
 } catch (error) {
