@@ -15,11 +15,20 @@ export const patch = (collection, id, revise) => ({
 
 export const drop = (collection, id) => ({ collection, id, apply: () => undefined });
 
-/** The same effect, leaving `unsynced` on the record for screens to show. */
-export const marked = (effect, unsynced) => ({
-  ...effect,
-  apply: (known) => {
-    const record = effect.apply(known);
-    return record && { ...record, unsynced };
-  },
-});
+/**
+ * The same effect, leaving `unsynced` on the record for screens to show. It is applied again after
+ * every step of a long queue, so it keeps its last result.
+ */
+export const marked = (effect, unsynced) => {
+  let last;
+  return {
+    ...effect,
+    apply: (known) => {
+      if (!last || last.known !== known) {
+        const record = effect.apply(known);
+        last = { known, result: record && { ...record, unsynced } };
+      }
+      return last.result;
+    },
+  };
+};

@@ -13,7 +13,8 @@ const describeQueue = memoize((changes) => {
   for (const change of changes.values()) {
     if (change.status === 'done') continue;
     const blocked =
-      stuckGuards.has(change.guardId) || change.needs.some((id) => missingRecords.has(id));
+      stuckGuards.size > 0 &&
+      (stuckGuards.has(change.guardId) || change.needs.some((id) => missingRecords.has(id)));
     if (blocked || isSetAside(change)) {
       stuckGuards.add(change.guardId);
       if (change.op === 'create') missingRecords.add(change.recordId);

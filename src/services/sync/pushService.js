@@ -8,6 +8,9 @@ import { removingChange, savingChange, stillQueued } from './queueService.js';
 // No form stays open this long, since the session would end first.
 const OWN_VERSIONS_KEPT_MS = 7 * 24 * 60 * 60 * 1000;
 
+// Acknowledged changes join the stored snapshots in batches, because a snapshot can be megabytes.
+const FOLD_EVERY = 100;
+
 const settling = (state, change, outcome) =>
   stillQueued(state, change) ? [savingChange({ ...change, ...outcome })] : [];
 
@@ -77,7 +80,6 @@ export const createPush = ({ store, storage, session, queue, fileCache, adapters
     }
   };
 
-  // Once for each run and not for each change, because a snapshot can be megabytes.
   const folding = (state) => {
     const done = [...state.changes.values()].filter(({ status }) => status === 'done');
     if (done.length === 0) return [];
@@ -96,7 +98,10 @@ export const createPush = ({ store, storage, session, queue, fileCache, adapters
   return async () => {
     const commit = storage.commitUnlessWiped();
     try {
-      for (let change = next(); change; change = next()) await send(change, commit);
+      for (let sent = 1; next(); sent += 1) {
+        await send(next(), commit);
+        if (sent % FOLD_EVERY === 0) await commit(folding);
+      }
     } finally {
       await commit(folding);
     }

@@ -1,4 +1,4 @@
-import { fileURLToPath } from 'node:url';
+import { fileURLToPath, pathToFileURL } from 'node:url';
 import { getDocument, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 const MAX_PAGES = 5000;
@@ -12,6 +12,9 @@ const OPTIONS = {
   isEvalSupported: false,
   maxImageSize: 0,
   verbosity: 0,
+  // Only the parts that are needed are read from disk, and a scan's pictures never are.
+  disableAutoFetch: true,
+  disableStream: true,
 };
 
 const SYMBOL_FONT_BULLETS = /[\uf0a7\uf0b7]/g;
@@ -108,8 +111,8 @@ const readPage = async (page, boldFonts) => {
  * A PDF's pages as `{width, height, lines}`. A line has its `text`, the `bold` ranges in it, and its
  * `left`, `right`, baseline `y` and type `size`, in points from the top left.
  */
-export const readPages = async (bytes) => {
-  const loading = getDocument({ data: new Uint8Array(bytes), ...OPTIONS });
+export const readPages = async (path) => {
+  const loading = getDocument({ url: pathToFileURL(path), ...OPTIONS });
   try {
     const pdf = await loading.promise;
     if (pdf.numPages > MAX_PAGES) throw new RangeError('Too many pages');

@@ -39,8 +39,8 @@ const toTenths = (_key, value) => (typeof value === 'number' ? Math.round(value 
 
 /** The text by page and the layout, both as JSON, so that the request thread only passes them on. */
 export const readText = async ({ paths: [previewPath, acceptedPath], extension }) => {
-  const preview = await readPages(await readFile(previewPath));
-  const pages = acceptedPath ? await readPages(await readFile(acceptedPath)) : preview;
+  const preview = await readPages(previewPath);
+  const pages = acceptedPath ? await readPages(acceptedPath) : preview;
   if (acceptedPath) placeInPreview(pages, preview);
 
   const texts = textsByPage(pages);
