@@ -20,7 +20,7 @@ export const openContext = async (settings, logger = createLogger()) => {
     mail: createSmtpMail(settings),
     sms: settings.smsUrl && createSmsGateway(settings),
     office: createLibreOffice(settings),
-    workers: createWorkers(),
+    workers: createWorkers(logger),
   };
 };
 

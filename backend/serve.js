@@ -13,8 +13,12 @@ const DRAIN_MS = 25_000;
 const REQUEST_LIMIT_MS = 60 * 60_000;
 const SILENCE_LIMIT_MS = 2 * 60_000;
 
+// Longer than a proxy's usual minute, so that it never reuses a connection as we close it.
+const KEEP_ALIVE_MS = 75_000;
+
 export const listen = async ({ port, host }) => {
-  const server = createServer({ requestTimeout: REQUEST_LIMIT_MS }).setTimeout(SILENCE_LIMIT_MS);
+  const limits = { requestTimeout: REQUEST_LIMIT_MS, keepAliveTimeout: KEEP_ALIVE_MS };
+  const server = createServer(limits).setTimeout(SILENCE_LIMIT_MS);
   await once(server.listen(port, host), 'listening');
   return server;
 };
