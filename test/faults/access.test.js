@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { firstRow } from '../../backend/config/database.js';
+import { csrfTokenFor } from '../../backend/middleware/portalSession.js';
 import { startBackend } from '../support/backend.js';
 import { assertLogsAreClean } from './logs.js';
 import { CALLS, routesOf, send } from './routes/calls.js';
@@ -29,7 +30,7 @@ const assertRefused = async ({ route, prepare }, names) => {
   const writes = await countWrites();
   const refuse = async (name) => {
     const { status, text } = await send(backend, route, world.callers[name], request);
-    // A 403 would tell a stranger that the record exists, and a 422 that their reference is unknown.
+    // A 403 would tell a stranger that the record exists. An unknown reference in a body is a 422.
     const expected = [401, 404, ENTRUSTED.includes(name) && 403, name === 'rivalKey' && 422];
     assert.ok(expected.includes(status), `${route} gave ${name} ${status}`);
     assert.doesNotMatch(text, /Secret/, `${route} told ${name}`);
@@ -59,6 +60,17 @@ test('each route answers those who are allowed, and shows and changes nothing fo
     const others = Object.keys(world.callers).filter((name) => !call.allowed.includes(name));
     if (call.allowed !== ANYONE) await assertRefused(call, others);
     for (const name of call.allowed) await assertAnswered(call, name);
+  }
+});
+
+test('every portal form needs its own session’s CSRF token', async () => {
+  const { portal, rivalPortal } = world.callers;
+  for (const { route, prepare } of CALLS.filter((call) => call.route.startsWith('POST /admin'))) {
+    const request = await prepare(world, portal);
+    for (const _csrf of ['', csrfTokenFor(rivalPortal.token)]) {
+      const forged = { ...request, body: { ...request.body, _csrf } };
+      assert.equal((await send(backend, route, portal, forged)).status, 403, route);
+    }
   }
 });
 
