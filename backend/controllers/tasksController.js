@@ -1,8 +1,8 @@
 import * as tasks from '../services/workflows/taskService.js';
-import { sendJsonText, write } from './replies.js';
+import { sendJsonText, sendSnapshot, write } from './replies.js';
 
 export const list = async ({ context, credentials }, res) =>
-  res.type('json').send((await tasks.listTasks(context, credentials)).body);
+  sendSnapshot(res, await tasks.listTasks(context, credentials));
 
 export const get = async ({ context, credentials, params }, res) =>
   sendJsonText(res, (await tasks.readTask(context, credentials, [params.id])).body);

@@ -169,3 +169,17 @@ test('a long list comes in pages that miss nothing', async () => {
   );
   assert.equal(second.next, null);
 });
+
+test('every snapshot is 304 to fetch(), which sends "no-cache" along with its tag', async () => {
+  const { id } = await add.entity();
+  for (const path of [
+    '/clients',
+    `/clients/${firm.client.id}/structure`,
+    `/entities/${id}/minute-book`,
+    '/workflow-steps',
+    '/rooms',
+  ]) {
+    const known = { 'If-None-Match': (await api.send('GET', path)).headers.get('ETag') };
+    assert.equal((await api.send('GET', path, undefined, known)).status, 304, path);
+  }
+});

@@ -1,4 +1,3 @@
-import { pipeline } from 'node:stream/promises';
 import { z } from 'zod';
 import { isInFirm } from '../../../domain/rooms/access.js';
 import { closingRecordName, logFileName } from '../../../domain/rooms/fileNames.js';
@@ -9,17 +8,11 @@ import { logCsv } from '../../services/rooms/copies/csv.js';
 import { verifyLog } from '../../services/rooms/log/chainService.js';
 import { ownActivity, pageOfEvents, readCounts } from '../../services/rooms/log/eventReads.js';
 import { reportView } from '../../services/rooms/log/eventService.js';
-import { write } from '../replies.js';
+import { sendStream, write } from '../replies.js';
 
 const filterSchema = z.object({ userId: id.optional(), documentId: id.optional() });
 const pageSchema = filterSchema.extend({ after: id.optional() });
 const copySchema = z.object({ party: partyName.optional() });
-
-// Someone who gives up on a download is no fault of the server's.
-const sendStream = (res, fileName, source) =>
-  pipeline(source, res.attachment(fileName)).catch((error) => {
-    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
-  });
 
 export const summary = async ({ context, seat }, res) =>
   res.json({

@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 import { invalid } from '../../../../domain/refusal.js';
 import { isOfficeFile } from '../../../../domain/uploads.js';
+import { runForRequest } from '../../gateways/workers.js';
 
 const filename = new URL('./stampWorker.js', import.meta.url).href;
 
@@ -9,9 +10,9 @@ const PROBLEMS = {
   damaged: 'This file is damaged, so it cannot be stamped',
 };
 
-const stampWith = async ({ workers }, { path, mimeType }, text) => {
+const stampWith = async (context, { path, mimeType }, text) => {
   const task = { path, mimeType, text };
-  const { bytes, problem } = await workers.documents.run(task, { filename, name: 'stamp' });
+  const { bytes, problem } = await runForRequest(context, task, { filename, name: 'stamp' });
   if (problem) throw invalid({ file: PROBLEMS[problem] }, 'cannot_stamp');
   return bytes;
 };

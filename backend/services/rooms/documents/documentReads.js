@@ -5,7 +5,7 @@ import { allRows, firstRow } from '../../../config/database.js';
 import { FILE_VERSION_FIELDS, FILE_VERSIONS } from '../../documents/fileService.js';
 
 // Folders, documents and versions are numbered after the audience is applied, so no gap shows.
-const DOCUMENTS = `
+const NUMBERED = `
   WITH visible AS (
     SELECT rd.*, d.deleted_at,
       min(folder_position) OVER (PARTITION BY d.deleted_at IS NULL, folder) AS folder_order
@@ -16,7 +16,13 @@ const DOCUMENTS = `
       dense_rank() OVER (PARTITION BY deleted_at IS NULL ORDER BY folder_order, folder) AS folder_number,
       row_number() OVER (PARTITION BY deleted_at IS NULL, folder ORDER BY position) AS number
     FROM visible
-  )
+  )`;
+
+const SOURCE = `
+  LEFT JOIN documents source ON source.id = n.source_document_id AND source.deleted_at IS NULL
+    AND EXISTS (SELECT FROM access WHERE user_id = $3 AND client_id = source.client_id)`;
+
+const DOCUMENTS = `${NUMBERED}
   SELECT d.id, d.id AS "documentId", d.room_id AS "roomId", d.title, d.category,
     d.doc_date AS "docDate", d.version, n.deleted_at AS "removedAt", n.added_at AS "addedAt",
     n.folder, n.folder_number AS "folderNumber", n.folder_number || '.' || n.number AS index,
@@ -31,11 +37,24 @@ const DOCUMENTS = `
         rv.uploader_party AS "uploaderParty", rv.source_file_version AS "sourceVersion"
       FROM ${FILE_VERSIONS} JOIN room_versions rv USING (document_id, file_version)
       WHERE document_id = d.id AND is_open_to(rv.audience, $2)) seen
-  ) stored
-  LEFT JOIN documents source ON source.id = n.source_document_id AND source.deleted_at IS NULL
-    AND EXISTS (SELECT FROM access WHERE user_id = $3 AND client_id = source.client_id)
+  ) stored ${SOURCE}
   WHERE $5::uuid IS NULL OR d.id = $5
   ORDER BY n.deleted_at IS NOT NULL, n.folder_number, n.number`;
+
+// Only what can change of what the reader sees. A counter of the room's writes would betray a rival's.
+const DIGEST = `${NUMBERED}
+  SELECT md5(string_agg(
+    (d.id, d.title, n.folder, files.preview, files.searchable,
+      CASE WHEN $2 IS NULL THEN (d.version, source.file_version) END)::text,
+    '' ORDER BY n.folder_number, n.number, v.file_version)) AS digest
+  FROM numbered n
+  JOIN documents d ON d.id = n.document_id
+  JOIN (${FILE_VERSIONS} JOIN room_versions rv USING (document_id, file_version))
+    ON v.document_id = d.id AND is_open_to(rv.audience, $2) ${SOURCE}`;
+
+/** Changes when, and only when, `listDocuments` would. */
+export const digestOfDocuments = async ({ db }, { actor, room }) =>
+  (await firstRow(db, DIGEST, [room.id, room.party, actor.userId, false])).digest;
 
 /** The seat's documents with everything that is stored about them. Clients get `shownTo` of these. */
 export const selectDocuments = ({ db }, { actor, room }, { id, withRemoved = false } = {}) =>
