@@ -1,4 +1,5 @@
-import { fileURLToPath, pathToFileURL } from 'node:url';
+import { readFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
 import { getDocument, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 const MAX_PAGES = 5000;
@@ -12,9 +13,6 @@ const OPTIONS = {
   isEvalSupported: false,
   maxImageSize: 0,
   verbosity: 0,
-  // Only the parts that are needed are read from disk, and a scan's pictures never are.
-  disableAutoFetch: true,
-  disableStream: true,
 };
 
 const SYMBOL_FONT_BULLETS = /[\uf0a7\uf0b7]/g;
@@ -112,7 +110,9 @@ const readPage = async (page, boldFonts) => {
  * `left`, `right`, baseline `y` and type `size`, in points from the top left.
  */
 export const readPages = async (path) => {
-  const loading = getDocument({ url: pathToFileURL(path), ...OPTIONS });
+  // A view and not a copy, since a scan can be 50 MB.
+  const { buffer, byteOffset, length } = await readFile(path);
+  const loading = getDocument({ data: new Uint8Array(buffer, byteOffset, length), ...OPTIONS });
   try {
     const pdf = await loading.promise;
     if (pdf.numPages > MAX_PAGES) throw new RangeError('Too many pages');
