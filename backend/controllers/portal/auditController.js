@@ -1,10 +1,10 @@
-import { pipeline } from 'node:stream/promises';
 import { stringify } from 'csv-stringify';
 import { DateTime } from 'luxon';
 import { todayIn } from '../../../domain/dates.js';
 import * as auditTrail from '../../services/portal/auditTrail.js';
 import { AUDITED_ACTIONS, AUDITED_COLLECTIONS } from '../../services/portal/auditWording.js';
 import { labelOf } from '../../services/portal/wording.js';
+import { sendStream } from '../replies.js';
 import { chooseClient, chooseMember } from './choosers.js';
 import { orShowAgain } from './forms.js';
 
@@ -44,10 +44,11 @@ export const exportCsv = async ({ context, actor, query }, res) => {
     }
   }
   const columns = Object.keys(CSV_COLUMNS);
-  await pipeline(
+  await sendStream(
+    res,
+    `Audit trail ${todayIn(actor.timeZone)}.csv`,
     rows,
     stringify({ columns, header: true, bom: true, escape_formulas: true, quoted: true }),
-    res.attachment(`Audit trail ${todayIn(actor.timeZone)}.csv`),
   );
 };
 

@@ -1,15 +1,11 @@
-import { Refusal } from '../../../domain/refusal.js';
 import { firstRow } from '../../config/database.js';
+import { runForRequest, tooBusy } from '../gateways/workers.js';
 
 // About 2,000 full pages.
 const MAX_LAYOUT_BYTES = 16 * 1024 * 1024;
 const MAX_WAITING = 32;
-const TIME_LIMIT_MS = 60_000;
 
 const filename = new URL('./comparing/comparisonWorker.js', import.meta.url).href;
-
-const tooBusy = () =>
-  new Refusal('throttled', 'The server is busy with documents. Try again shortly.');
 
 const readLayout = (db, key) =>
   firstRow(
@@ -23,7 +19,8 @@ const readLayout = (db, key) =>
  * What changed from one stored file to another. The caller checks access to both. The `status` is
  * 'ready', 'pending' while either is being read, or 'unavailable' with a `reason`.
  */
-export const compareFiles = async ({ db, workers }, beforeKey, afterKey) => {
+export const compareFiles = async (context, beforeKey, afterKey) => {
+  const { db, workers } = context;
   if (workers.documents.queueSize >= MAX_WAITING) throw tooBusy();
   const files = [await readLayout(db, beforeKey), await readLayout(db, afterKey)];
   const [states, layouts] = ['searchable', 'layout'].map((name) => files.map((file) => file[name]));
@@ -31,10 +28,5 @@ export const compareFiles = async ({ db, workers }, beforeKey, afterKey) => {
   if (states.includes(null)) return { status: 'pending' };
   if (layouts.includes(null)) return { status: 'unavailable', reason: 'too_long' };
 
-  const signal = AbortSignal.timeout(TIME_LIMIT_MS);
-  try {
-    return await workers.documents.run(layouts, { filename, name: 'compareLayouts', signal });
-  } catch (error) {
-    throw signal.aborted ? tooBusy() : error;
-  }
+  return runForRequest(context, layouts, { filename, name: 'compareLayouts' });
 };

@@ -1,10 +1,11 @@
 import { groupBy } from '../../../domain/lists.js';
 import { Refusal } from '../../../domain/refusal.js';
 import { audit } from '../auditService.js';
+import { runForRequest } from '../gateways/workers.js';
 import { lockClient, requireClient } from '../records/accessService.js';
 import { insertRecords, selectRecords, updateRow } from '../records/recordRows.js';
 
-const PLANNER = { filename: new URL('./planWorker.js', import.meta.url).href };
+const PLANNER = { filename: new URL('./planWorker.js', import.meta.url).href, seconds: 120 };
 
 const BATCH_SIZE = 2000;
 
@@ -27,7 +28,7 @@ export const previewImport = async (tx, actor, { clientId, reading }) => {
   for (const [collection, condition] of Object.entries(CLIENT_RECORDS)) {
     records[collection] = await selectRecords(tx, actor, collection, condition, [clientId]);
   }
-  return tx.workers.documents.run({ reading, records, clientId }, PLANNER);
+  return runForRequest(tx, { reading, records, clientId }, PLANNER);
 };
 
 /** Each entry raises its class's version, so an entry made offline meanwhile meets a conflict. */

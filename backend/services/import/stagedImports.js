@@ -2,12 +2,14 @@ import { z } from 'zod';
 import { Refusal } from '../../../domain/refusal.js';
 import { id, parse, requiredText } from '../../../domain/validation.js';
 import { firstRow } from '../../config/database.js';
+import { runForRequest } from '../gateways/workers.js';
 import { requireClient } from '../records/accessService.js';
 import { applyImport } from './importService.js';
 
 const READER = {
   filename: new URL('./spreadsheets.js', import.meta.url).href,
   name: 'readSpreadsheet',
+  seconds: 120,
 };
 
 const uploadSchema = z.object({ clientId: id, fileName: requiredText() });
@@ -16,7 +18,7 @@ const uploadSchema = z.object({ clientId: id, fileName: requiredText() });
 export const stageImport = async (context, actor, { path, ...input }) => {
   const { clientId, fileName } = parse(uploadSchema, input);
   await requireClient(context, actor, clientId, 'edit');
-  const reading = await context.workers.documents.run(path, READER);
+  const reading = await runForRequest(context, path, READER);
 
   await context.db.query('DELETE FROM staged_imports WHERE expires_at <= now()');
   const staged = await firstRow(
