@@ -36,6 +36,10 @@ export const calendarDate = z
   .refine(isCalendarDate, unlessMissing('Enter a valid date'))
   .meta({ format: 'date' });
 
+export const moment = z.iso
+  .datetime({ offset: true, error: 'Give a time such as 2026-03-14T09:30:00Z' })
+  .refine((value) => /^[12]/.test(value), 'This time is out of range');
+
 export const count = z
   .number(unlessMissing('Enter a whole number of 1 or more'))
   .max(Number.MAX_SAFE_INTEGER, 'This number is too large')

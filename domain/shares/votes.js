@@ -15,10 +15,13 @@ export const votesPerShareOn = (shareClass, date) => {
 /** New rights hold from `effectiveOn` onward, and every earlier date keeps the rights it had. */
 export const reviseVotes = (shareClass, { effectiveOn, ...changes }, today) => {
   const revised = { ...shareClass, ...changes };
-  const votesChanged =
-    revised.votingRights !== shareClass.votingRights ||
-    revised.votesPerShare !== shareClass.votesPerShare;
-  if (!votesChanged) return revised;
+  const isAsRevised = ({ votingRights, votesPerShare }) =>
+    votingRights === revised.votingRights && votesPerShare === revised.votesPerShare;
+  // The latest rights from an earlier date are a change too.
+  const replaced = shareClass.earlierVotes.filter(
+    ({ before }) => effectiveOn && before > effectiveOn,
+  );
+  if ([shareClass, ...replaced].every(isAsRevised)) return revised;
 
   const from = effectiveOn ?? today;
   const ended = shareClass.earlierVotes.filter(({ before }) => before < from);

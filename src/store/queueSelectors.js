@@ -17,7 +17,7 @@ const describeQueue = memoize((changes) => {
       (stuckGuards.has(change.guardId) || change.needs.some((id) => missingRecords.has(id)));
     if (blocked || isSetAside(change)) {
       stuckGuards.add(change.guardId);
-      if (change.op === 'create') missingRecords.add(change.recordId);
+      if (change.op === 'create') missingRecords.add(change.recordKey);
     }
     pending.push(blocked ? { ...change, status: 'blocked' } : change);
   }
@@ -38,7 +38,7 @@ export const withDependents = (pending, changes) => {
   const lostRecords = new Set();
   return pending.filter((change) => {
     const goes = chosen.has(change.id) || change.needs.some((id) => lostRecords.has(id));
-    if (goes && change.op === 'create') lostRecords.add(change.recordId);
+    if (goes && change.op === 'create') lostRecords.add(change.recordKey);
     return goes;
   });
 };

@@ -101,3 +101,15 @@ test('a change of votes holds from its date, and a back-dated one replaces what 
   assert.deepEqual(votesByYear(corrected), [1, 10, 5, 5]);
   assert.equal(reviseVotes(tenfold, { name: 'Renamed' }, DAY).earlierVotes, tenfold.earlierVotes);
 });
+
+test('the same votes from an earlier date move the change back, and from a later one alter nothing', () => {
+  const tenfoldFrom = (record, effectiveOn) =>
+    reviseVotes(record, { votesPerShare: 10, effectiveOn });
+  const theirs = tenfoldFrom(shareClass('a', 1), '2021-06-01');
+  const mine = tenfoldFrom(theirs, '2021-03-01');
+  assert.deepEqual(
+    ['2021-02-28', '2021-03-01'].map((day) => votesPerShareOn(mine, day)),
+    [1, 10],
+  );
+  assert.equal(tenfoldFrom(theirs, '2021-09-01').earlierVotes, theirs.earlierVotes);
+});

@@ -94,3 +94,21 @@ test('a ledger conflict shows the colleague’s entry and not mine, even with no
   );
   assert.equal(book().holders[0].holderName, 'Ann');
 });
+
+test('discarding the holder made for an entity spares the changes to that entity itself', async () => {
+  const shareClass = await add.shareClass(await add.entity('Subsidiary'));
+  const { id, legalName } = entity;
+  await recordEntry(tablet.device, shareClass, {
+    kind: 'issue',
+    shares: 100,
+    effectiveOn: '2020-01-01',
+    newHolder: { id, holderType: 'entity', holderName: legalName, holderEntityId: id },
+  });
+  await updateRecord(tablet.device, 'entities', entity, { registeredOffice: 'My office' });
+
+  await tablet.device.queue.discard(tablet.pending()[0]);
+  assert.deepEqual(
+    tablet.pending().map(({ collection }) => collection),
+    ['entities'],
+  );
+});

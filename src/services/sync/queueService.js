@@ -31,13 +31,17 @@ export const createQueue = ({ store, storage, adapters }) => {
     return { ...file, path };
   };
 
-  const complete = ({ recordId, guardId = recordId, needs = [], ...draft }, position) => ({
+  const complete = (
+    { recordId, recordKey = recordId, guardId = recordKey, needs = [], ...draft },
+    position,
+  ) => ({
     ...draft,
     id: newId(),
     position,
     recordId,
+    recordKey,
     guardId,
-    needs: [recordId, guardId, ...needs],
+    needs: [recordKey, guardId, ...needs],
     status: 'queued',
     queuedAt: new Date(now()).toISOString(),
   });
@@ -46,6 +50,7 @@ export const createQueue = ({ store, storage, adapters }) => {
    * Resolves once the changes are on disk, all or none. Each is `{type, collection, recordId, op,
    * payload, baseVersion, label}`, and may have a picked `file`, the `clientId` it belongs to, the
    * ids of other records that it `needs`, and a `guardId` if `baseVersion` is another record's.
+   * A record that shares its id with another goes by a `recordKey` here.
    */
   const add = (drafts, alsoWrite = () => []) => {
     const commit = storage.commitUnlessWiped();

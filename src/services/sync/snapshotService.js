@@ -107,15 +107,20 @@ export const createSnapshots = ({ store, storage, session, fileCache, adapters }
     ]);
   };
 
+  /** Needs no network, so that a room's papers leave when it expires in mid-flight. */
+  const evictUnwanted = async () => {
+    await storage.commitUnlessWiped()(evictingUnwanted);
+    await fileCache.removeUnwanted();
+  };
+
   const refreshAll = async () => {
     const commit = storage.commitUnlessWiped();
     try {
-      await commit(evictingUnwanted);
       for (const kind of Object.keys(SNAPSHOT_KINDS)) await refreshKind(kind, commit);
     } finally {
       await fileCache.removeUnwanted();
     }
   };
 
-  return { open, refresh, refreshAll };
+  return { open, refresh, evictUnwanted, refreshAll };
 };

@@ -49,6 +49,7 @@ export const createSync = ({ store, storage, session, callServer, adapters, ...s
     }
 
     const commit = storage.commitUnlessWiped();
+    await snapshots.evictUnwanted();
     // A change that the server keeps failing on must not also keep the screens stale.
     const stuck = await push().catch((error) => {
       if (error.code === 'server') return error;
