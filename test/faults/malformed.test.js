@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
-import { sample, shuffledSubarray } from 'fast-check';
+import { sample, shuffledSubarray, tuple } from 'fast-check';
 import { startBackend } from '../support/backend.js';
 import { assertLogsAreClean } from './logs.js';
 import { CALLS, send } from './routes/calls.js';
 import { spoilersOf } from './routes/spoilers.js';
 import { createWorld } from './routes/world.js';
 
-// SPOILERS=1000 tries every one of them, which takes some minutes.
-const { SEED = 1, SPOILERS = 10 } = process.env;
+// TRIES_PER_PART=99 tries every spoiler on every part, which takes some minutes.
+const { SEED = 1, TRIES_PER_PART = 1 } = process.env;
 
 let backend, world;
 
@@ -19,11 +19,12 @@ before(async () => {
 });
 after(() => backend.stop());
 
-const choose = (spoilers, seed) => {
-  const length = Math.min(spoilers.length, SPOILERS);
-  const some = shuffledSubarray(spoilers, { minLength: length, maxLength: length });
-  return sample(some, { seed, numRuns: 1 })[0];
+const someOf = (spoilers) => {
+  const length = Math.min(spoilers.length, TRIES_PER_PART);
+  return shuffledSubarray(spoilers, { minLength: length, maxLength: length });
 };
+
+const choose = (parts, seed) => sample(tuple(...parts.map(someOf)), { seed, numRuns: 1 }).flat(2);
 
 test('a request with any one part malformed never gives a server error', async () => {
   const faults = [];

@@ -140,7 +140,7 @@ test('a server that is killed loses nothing it acknowledged, and leaves nothing 
   await assertEveryFileIsWhole(context);
 });
 
-test('once it is started again, the files that it was reading are read', async () => {
+test('once it is started again, no file is left unread', async () => {
   doomed = await site.start();
   const unread = 'SELECT FROM files WHERE searchable IS NOT TRUE';
   await until(async () => !(await firstRow(context.db, unread)));

@@ -44,23 +44,30 @@ const brief = (value) => JSON.stringify(value)?.slice(0, 60);
 const ofFields = (request, part) =>
   Object.keys(request[part] ?? {})
     .filter((field) => field !== 'file')
-    .flatMap((field) =>
+    .map((field) =>
       VALUES.map((value) => ({
         name: `${part}.${field} = ${brief(value)}`,
         spoil: (valid) => ({ [part]: { ...valid[part], [field]: value } }),
       })),
     );
 
-/** Every way to break one part of a request like this one. `spoil(valid)` gives the broken part. */
-export const spoilersOf = (request) => [
-  ...['params', 'query', 'body'].flatMap((part) => ofFields(request, part)),
-  ...HEADERS.map((headers) => ({ name: brief(headers), spoil: () => ({ headers }) })),
-  ...(request.body ? BODIES : []).map((text) => ({
-    name: `the body ${brief(text)}`,
-    spoil: () => ({ raw: json(text) }),
-  })),
-  ...Object.entries(request.body?.file ? DAMAGE : {}).map(([name, damage]) => ({
-    name: `a file that is ${name}`,
-    spoil: ({ body }) => ({ body: { ...body, file: damage(body.file) } }),
-  })),
-];
+const OF_HEADERS = HEADERS.map((headers) => ({ name: brief(headers), spoil: () => ({ headers }) }));
+
+const OF_BODY = BODIES.map((text) => ({
+  name: `the body ${brief(text)}`,
+  spoil: () => ({ raw: json(text) }),
+}));
+
+const OF_FILE = Object.entries(DAMAGE).map(([name, damage]) => ({
+  name: `a file that is ${name}`,
+  spoil: ({ body }) => ({ body: { ...body, file: damage(body.file) } }),
+}));
+
+/** For each part of a request like this one, the ways to break it. `spoil(valid)` gives it broken. */
+export const spoilersOf = (request) =>
+  [
+    ...['params', 'query', 'body'].flatMap((part) => ofFields(request, part)),
+    OF_HEADERS,
+    request.body && OF_BODY,
+    request.body?.file && OF_FILE,
+  ].filter(Boolean);
