@@ -1,10 +1,10 @@
-import { placeAcross } from './layout/across.js';
-import { placeDown } from './layout/down.js';
+import { placeAcross } from './layout/placing/across.js';
+import { placeDown } from './layout/placing/down.js';
 import { buildGraph } from './layout/graph.js';
 import { cheapest, maxOf, minOf } from './layout/numbers.js';
-import { orderRows } from './layout/order.js';
-import { plansFor, scaleOnPage } from './layout/plans.js';
-import { orderTies, tieRows } from './layout/ties.js';
+import { orderRows } from './layout/placing/order.js';
+import { plansFor, scaleOnPage } from './layout/planning/plans.js';
+import { orderTies, tieRows } from './layout/placing/ties.js';
 
 // Plans times links: a small group is drawn in several ways, and a large one in the likeliest.
 const EFFORT = 240;

@@ -1,4 +1,4 @@
-import { sumOf } from './numbers.js';
+import { sumOf } from '../numbers.js';
 
 const MAX_STARTS = 12;
 const SWEEPS = 3;

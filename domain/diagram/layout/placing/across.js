@@ -1,7 +1,7 @@
-import { middleOf, middleOver } from './columns.js';
-import { cheapest, maxOf, spread, sumOf } from './numbers.js';
-import { exitOffset } from './ports.js';
-import { BOX_GAP, PAGE } from './spacing.js';
+import { middleOf, middleOver } from '../planning/columns.js';
+import { cheapest, maxOf, spread, sumOf } from '../numbers.js';
+import { exitOffset } from '../ports.js';
+import { BOX_GAP, PAGE } from '../spacing.js';
 import { pitch, weld } from './weld.js';
 
 const ROUNDS = 6;

@@ -1,6 +1,6 @@
-import { groupBy } from '../../lists.js';
-import { entriesOf } from './columns.js';
-import { entryOffsets } from './ports.js';
+import { groupBy } from '../../../lists.js';
+import { entriesOf } from '../planning/columns.js';
+import { entryOffsets } from '../ports.js';
 
 const toCell = ({ node, column, width }, level) => ({
   node,

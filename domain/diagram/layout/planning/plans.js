@@ -1,7 +1,7 @@
 import { foldedNodes } from './columns.js';
-import { maxOf, sumOf } from './numbers.js';
+import { maxOf, sumOf } from '../numbers.js';
 import { columnsOf, coreOf, dealRows, rowWidth } from './rows.js';
-import { BOX_GAP, ENTRY, EXIT, LINE_GAP, PAGE } from './spacing.js';
+import { BOX_GAP, ENTRY, EXIT, LINE_GAP, PAGE } from '../spacing.js';
 
 const ASPECT = PAGE.width / PAGE.height;
 // How much smaller a plainer picture may be and still win. The plainest folds nothing, and the next

@@ -1,9 +1,9 @@
 import { routeChannel } from './channel.js';
-import { entriesOf, headroomOf } from './columns.js';
-import { maxOf } from './numbers.js';
-import { drawLoops, enterSide, enterTop, leaveBottom } from './ports.js';
+import { entriesOf, headroomOf } from '../planning/columns.js';
+import { maxOf } from '../numbers.js';
+import { drawLoops, enterSide, enterTop, leaveBottom } from '../ports.js';
 import { createSkyline } from './skyline.js';
-import { ENTRY, EXIT, LINE_GAP, STACK_GAP } from './spacing.js';
+import { ENTRY, EXIT, LINE_GAP, STACK_GAP } from '../spacing.js';
 
 // The skyline runs this far under a box, so that the first line below it turns at EXIT.
 const UNDERSIDE = EXIT - LINE_GAP;

@@ -1,5 +1,5 @@
-import { cheapest, sumOf } from './numbers.js';
-import { BOX_GAP, LANE_GAP } from './spacing.js';
+import { cheapest, sumOf } from '../numbers.js';
+import { BOX_GAP, LANE_GAP } from '../spacing.js';
 
 // Cells that have been lined up form a `group`, and nothing moves one of them without the rest.
 

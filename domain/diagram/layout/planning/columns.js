@@ -1,5 +1,5 @@
-import { cheapest, maxOf, sumOf } from './numbers.js';
-import { countNets } from './ports.js';
+import { cheapest, maxOf, sumOf } from '../numbers.js';
+import { countNets } from '../ports.js';
 import {
   ARROW_ROOM,
   BOX_GAP,
@@ -9,7 +9,7 @@ import {
   LINE_GAP,
   PORT_INSET,
   STACK_GAP,
-} from './spacing.js';
+} from '../spacing.js';
 
 // A subtree whose members each have a single holder folds into a block: a box over a row of
 // columns. A column is one block entered from above, or a stack of blocks entered from a spine on

@@ -1,7 +1,7 @@
 import { packColumns } from './columns.js';
-import { maxOf, minOf, sumOf } from './numbers.js';
-import { loopsWidth } from './ports.js';
-import { BOX_GAP } from './spacing.js';
+import { maxOf, minOf, sumOf } from '../numbers.js';
+import { loopsWidth } from '../ports.js';
+import { BOX_GAP } from '../spacing.js';
 
 // What does not fold is the core. Its boxes are dealt into rows, with each one's columns in the
 // row below it. A cell of a row is `{node}` or `{column}`, with its size.

@@ -1,5 +1,5 @@
-import { cheapest, sumOf } from './numbers.js';
-import { LINE_GAP } from './spacing.js';
+import { cheapest, sumOf } from '../numbers.js';
+import { LINE_GAP } from '../spacing.js';
 
 // A wire is one net's way across the gap between two rows: down at `x`, along a level run, and
 // down again at each of its `drops`, `{x, links}`, which go from left to right.

@@ -1,4 +1,4 @@
-import { LINE_GAP } from './spacing.js';
+import { LINE_GAP } from '../spacing.js';
 
 const MARGIN = LINE_GAP / 2;
 
