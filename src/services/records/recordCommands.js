@@ -11,7 +11,16 @@ import { selectHasOpenTasks } from '../../store/tasks/taskSelectors.js';
 // Each command checks the rules, throws a Refusal if they are broken, and resolves once its change
 // is on disk. A `record` is as the user saw it, so its version is what the change is based on.
 
-const REFERENCES = ['entityId', 'documentId', 'holderEntityId', 'fromHolderId', 'toHolderId'];
+const REFERENCES = {
+  entityId: 'entities',
+  documentId: 'documents',
+  holderEntityId: 'entities',
+  fromHolderId: 'holders',
+  toHolderId: 'holders',
+};
+
+// A holder that stands for an entity has the entity's id, but a version and a fate of its own.
+const keyOf = (collection, id) => (id && collection === 'holders' ? `holder ${id}` : id);
 
 export const nameOf = (record) =>
   record.legalName ??
@@ -29,14 +38,15 @@ export const draftChange = (type, op, collection, record, payload) => ({
   op,
   collection,
   recordId: record.id,
-  // A holder that stands for an entity has the entity's id, but a version of its own.
-  guardId: collection === 'holders' ? `holder ${record.id}` : record.id,
+  recordKey: keyOf(collection, record.id),
   baseVersion: record.version ?? 0,
   payload,
   clientId: record.clientId,
   entityId: record.entityId,
   label: nameOf(record),
-  needs: REFERENCES.map((field) => payload[field] ?? record[field]).filter(Boolean),
+  needs: Object.entries(REFERENCES)
+    .map(([field, target]) => keyOf(target, payload[field] ?? record[field]))
+    .filter(Boolean),
 });
 
 /** `input` names the record's `clientId`, and its `entityId` where it has one. */
