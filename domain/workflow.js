@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { compareDates } from './dates.js';
 import { Refusal } from './refusal.js';
-import { count, id, MAX_TEXT_LENGTH, oneOf, requiredText, text } from './validation.js';
+import { count, id, MAX_TEXT_LENGTH, moment, oneOf, requiredText, text } from './validation.js';
 
 // A step goes from pending to in_progress, to its decision, to returned, and never back. The
 // decision is kept apart from the status, so that a returned step still says what it was.
@@ -20,7 +20,7 @@ export const verdictSchema = z.object({
 });
 
 export const decisionSchema = verdictSchema
-  .extend({ documentVersion: count })
+  .extend({ documentVersion: count, decidedAt: moment.optional() })
   .refine(({ decision, comment }) => comment || !needsComment(decision), {
     path: ['comment'],
     message: 'Add a comment that says why',

@@ -42,6 +42,7 @@ CREATE TABLE workflow_steps (
   assignee_id uuid NOT NULL,
   kind text NOT NULL CHECK (kind IN ('review', 'approval')),
   due_on date NOT NULL,
+  handed_over_at timestamptz(3) NOT NULL DEFAULT now(),
   status text NOT NULL DEFAULT 'pending',
   decision text CHECK (decision IN ('approved', 'changes_requested', 'rejected')),
   comment text CHECK (comment <> ''),

@@ -208,3 +208,25 @@ test('the most urgent step comes first, and finished ones last', () => {
   ];
   assert.deepEqual(ordered.toReversed().sort(byUrgency), ordered);
 });
+
+test('a decision keeps the time at which it was made, if it can have been made then', async () => {
+  const timeKept = async (claim) => {
+    const step = await desktop.handOver();
+    const { updatedAt: openedAt } = await attorney.api.post(`/workflow-steps/${step.id}/open`);
+    const { body } = await submit(step, { decidedAt: claim ?? openedAt });
+    const times = {
+      kept: body.decidedAt,
+      handedOver: step.updatedAt,
+      openedAt,
+      arrived: body.updatedAt,
+    };
+    return Object.fromEntries(Object.entries(times).map(([name, at]) => [name, Date.parse(at)]));
+  };
+
+  const offline = await timeKept();
+  assert.equal(offline.kept, offline.openedAt);
+  const backdated = await timeKept('2001-01-01T00:00:00Z');
+  assert.equal(backdated.kept, backdated.handedOver);
+  const ahead = await timeKept('2999-01-01T00:00:00+23:00');
+  assert.equal(ahead.kept, ahead.arrived);
+});

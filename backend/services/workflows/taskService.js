@@ -80,15 +80,28 @@ const holdFileRead = async ({ db }, documentId, versionRead) => {
   return fileVersion;
 };
 
+// A device's clock is believed only for times at which both the step and its file were there to decide.
+const timeOfDecision = async ({ db }, step, fileVersion, claimed) => {
+  const { at } = await firstRow(
+    db,
+    `SELECT greatest(least($3, now()), w.handed_over_at, v.uploaded_at)::timestamptz(3) AS at
+     FROM workflow_steps w JOIN document_versions v USING (document_id)
+     WHERE w.id = $1 AND v.file_version = $2`,
+    [step.id, fileVersion, claimed && new Date(claimed)],
+  );
+  return at;
+};
+
 export const submitDecision = async (tx, actor, id, input) => {
   const step = await lockTask(tx, actor, id);
-  const { documentVersion, ...verdict } = parse(decisionSchema, input);
+  const { documentVersion, decidedAt, ...verdict } = parse(decisionSchema, input);
   if (!step.completedElsewhere && hasVerdict(step, verdict)) return step;
   checkOpen(step);
+  const decidedFileVersion = await holdFileRead(tx, step.documentId, documentVersion);
   return updateStep(tx, actor, step, 'decide', {
     ...verdict,
     status: verdict.decision,
-    decidedAt: new Date(),
-    decidedFileVersion: await holdFileRead(tx, step.documentId, documentVersion),
+    decidedAt: await timeOfDecision(tx, step, decidedFileVersion, decidedAt),
+    decidedFileVersion,
   });
 };

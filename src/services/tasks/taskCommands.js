@@ -49,8 +49,12 @@ export const commentOnTask = async ({ queue, store, adapters }, step, text) => {
 };
 
 /** Decides on the version that was read, in place of any earlier decision that was refused. */
-export const decideTask = async ({ queue }, step, { fileVersion }, verdict) => {
-  const payload = parse(decisionSchema, { ...verdict, documentVersion: step.document.version });
+export const decideTask = async ({ queue, adapters }, step, { fileVersion }, verdict) => {
+  const payload = parse(decisionSchema, {
+    ...verdict,
+    documentVersion: step.document.version,
+    decidedAt: new Date(adapters.now()).toISOString(),
+  });
   checkOpen(step);
   if (step.document.fileVersion > fileVersion) throw documentChanged();
 

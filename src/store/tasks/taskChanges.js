@@ -34,12 +34,12 @@ export const TASK_CHANGES = {
 
   decideStep: stepChange(
     'submit',
-    (step, { payload: { decision, comment }, fileVersion, queuedAt }) =>
+    (step, { payload: { decision, comment, decidedAt }, fileVersion }) =>
       isOpen(step) && {
         decision,
         comment,
         status: decision,
-        decidedAt: queuedAt,
+        decidedAt,
         decidedFileVersion: fileVersion,
       },
   ),
