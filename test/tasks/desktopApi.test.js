@@ -151,6 +151,18 @@ test('nor does it bury a tablet’s file, or bring back what a tablet deleted', 
   assert.equal((await api.put('/documents/draft', sent)).deleted, false);
 });
 
+test('nor does a deletion sent again hide what a tablet has restored', async () => {
+  const { id } = await api.put('/entities/restored', ENTITY);
+  await api.delete('/entities/restored');
+  await attorney.api.patch(`/entities/${id}`, { baseVersion: 2, restore: true, legalName: 'Kept' });
+
+  const { status, body } = await api.send('DELETE', '/entities/restored');
+  assert.deepEqual([status, body.current.legalName], [409, 'Kept']);
+  const insisting = `/entities/restored?baseVersion=${body.current.version}`;
+  await api.delete(insisting);
+  assert.equal((await api.delete(insisting)).deleted, true);
+});
+
 test('a member is recognised by address, and disabling them ends their sessions', async () => {
   const member = await firm.addMember('Lee Leaver');
   const { email, displayName, role } = member;

@@ -6,6 +6,7 @@ import {
   countInText,
   flag,
   MAX_TEXT_LENGTH,
+  moment,
   oneOf,
   requiredText,
 } from '../../../domain/validation.js';
@@ -23,7 +24,7 @@ import {
   withdrawStep,
 } from '../../services/workflows/handoverService.js';
 import { actingOn, pageOf, pageQuery, resourceOperations } from './resourceOperations.js';
-import { moment, RESOURCES } from './resources.js';
+import { RESOURCES } from './resources.js';
 
 const steps = RESOURCES.workflowSteps;
 
@@ -92,7 +93,7 @@ export const OPERATIONS = [
     body: z.strictObject({
       authorName: requiredText(),
       text: requiredText(MAX_TEXT_LENGTH),
-      at: moment.pipe(z.coerce.date().min(0, 'Use a time after 1970')).optional(),
+      at: moment.pipe(z.coerce.date()).optional(),
     }),
     ...actingOn(steps, putComment),
   },

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { id } from '../../../domain/validation.js';
+import { countInText, id } from '../../../domain/validation.js';
 import { readOne, readPage } from '../../services/desktop/firmReads.js';
 import { linkRef, putByRef } from '../../services/desktop/putService.js';
-import { removeRecord } from '../../services/desktop/recordWrites.js';
+import { removeByRef } from '../../services/desktop/recordWrites.js';
 import { desktopName, idOfRef, resolveRefs } from '../../services/desktop/refService.js';
 import { ref } from './resources.js';
 
@@ -67,7 +67,12 @@ export const resourceOperations = (resource) => {
       method: 'delete',
       path: `${path}/:ref`,
       summary: 'Hide one. A later PUT restores it.',
-      ...actingOn(resource, (tx, actor, recordId) => removeRecord(tx, actor, collection, recordId)),
+      query: z.object({
+        baseVersion: countInText.optional().describe('Needed if someone else has restored it.'),
+      }),
+      reply,
+      run: (tx, { actor, params, query }) =>
+        removeByRef(tx, actor, collection, params.ref, query.baseVersion),
     },
   ].filter(Boolean);
 };

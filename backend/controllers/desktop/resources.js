@@ -7,6 +7,7 @@ import {
   email,
   flag,
   id,
+  moment,
   oneOf,
   requiredText,
 } from '../../../domain/validation.js';
@@ -19,11 +20,6 @@ import { workflowSchema } from '../../services/workflows/workflowService.js';
 // What the desktop system sends and gets back, made from the schemas that the app's own calls use.
 
 export const ref = requiredText(200);
-
-export const moment = z.iso.datetime({
-  offset: true,
-  error: 'Use a time like 2027-01-08T14:30:00Z',
-});
 
 const mapFields = (shape, revise) => Object.fromEntries(Object.entries(shape).flatMap(revise));
 

@@ -1,11 +1,11 @@
 import { COLLECTIONS } from '../../../domain/records/collections.js';
-import { invalid, versionConflict } from '../../../domain/refusal.js';
+import { invalid, notFound, versionConflict } from '../../../domain/refusal.js';
 import { addDocumentVersion, createDocument } from '../documents/documentService.js';
 import { recordEntry, voidEntry } from '../records/ledgerService.js';
 import { requireVersion } from '../records/recordRows.js';
 import { createRecord, deleteRecord, lockRecord, updateRecord } from '../records/recordService.js';
 import { readOne } from './firmReads.js';
-import { noteKnown } from './refService.js';
+import { lockRef, noteKnown } from './refService.js';
 
 // How the desktop system's minute-book records reach the services that the app uses.
 
@@ -59,9 +59,18 @@ export const recordWriter = (collection) => ({
   update: (tx, actor, linked, input) => update(tx, actor, collection, linked, input),
 });
 
-export const removeRecord = async (tx, actor, collection, id) => {
-  await deleteRecord(tx, actor, collection, { id });
+/** Nor does a deletion that is sent again hide a record that someone has since restored. */
+export const removeByRef = async (tx, actor, collection, ref, baseVersion) => {
+  const { id, known } = (await lockRef(tx, actor, collection, ref)) ?? {};
+  if (!id) throw notFound();
+  const current = await lockCurrent(tx, actor, collection, id);
+  if (!current.deleted) {
+    if (known.deleted && !baseVersion) throw versionConflict(current);
+    requireVersion(current, baseVersion);
+    await deleteRecord(tx, actor, collection, { id });
+  }
   await noteKnown(tx, collection, id, { deleted: true });
+  return readOne(tx, actor, collection, id);
 };
 
 export const voidOnce = async (tx, actor, id, input) => {
