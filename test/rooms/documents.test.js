@@ -187,6 +187,15 @@ test('images are stamped, upright and however small', async () => {
   }
 });
 
+test('on a photograph, the stamp is black letters in a white rim', async () => {
+  const create = { width: 3000, height: 2000, channels: 3, background: 'grey' };
+  const file = await sharp({ create }).png().toBuffer();
+  const copy = await preview(viewer, await room.upload('Site', { file }));
+  const shades = await sharp(copy).greyscale().removeAlpha().raw().toBuffer();
+  const [black, white] = [0, 255].map((shade) => shades.filter((other) => other === shade).length);
+  assert.ok(black > 0 && white > 3 * black, `${black} black and ${white} white pixels`);
+});
+
 test('a file that cannot be stamped is refused, and one that only forbids copying is stamped', async () => {
   const file = await lockedPdf({ userPassword: 'secret', ownerPassword: 'owner' });
   const source = await add.document(await add.entity(), { file });

@@ -11,7 +11,7 @@ import { drawUpright } from '../../pdf/upright.js';
 const SMALLEST_IMAGE = { width: 300, height: 120 };
 const LONGEST_IMAGE_SIDE = 6000;
 
-// Dark letters over white ones show on paper, on a dark scan and on a photograph alike.
+// Dark letters over white ones show on paper and on a dark scan alike.
 const embossed = ({ x, y, ...mark }) => [
   { ...mark, x: x + mark.size / 16, y: y - mark.size / 16, lightness: 1 },
   { ...mark, x, y, lightness: 0.3 },
@@ -37,7 +37,7 @@ const marksFor = ({ width, height }, unitWidth) => {
       opacity: 0.3,
     },
     { x: (width - footSize * unitWidth) / 2, y: footSize, size: footSize, turn: 0, opacity: 1 },
-  ].flatMap(embossed);
+  ];
 };
 
 // A file attached inside a PDF would be an unstamped original.
@@ -58,7 +58,7 @@ const stampPdf = async (path, text) => {
   const unitWidth = font.widthOfTextAtSize(text, 1);
   for (const page of pdf.getPages()) {
     drawUpright(page, (view) => {
-      for (const { turn, lightness, ...mark } of marksFor(view, unitWidth)) {
+      for (const { turn, lightness, ...mark } of marksFor(view, unitWidth).flatMap(embossed)) {
         page.drawText(text, { ...mark, font, color: grayscale(lightness), rotate: degrees(turn) });
       }
     });
@@ -78,17 +78,12 @@ const overlayFor = ({ width, height }, text) => {
     advance += glyph.advanceWidth;
     return outline;
   });
-  const marks = marksFor({ width, height }, advance / OUTLINE_FONT.unitsPerEm).map(
-    ({
-      x,
-      y,
-      size,
-      turn,
-      opacity,
-      lightness,
-    }) => `<path d="${outlines.join('')}" opacity="${opacity}"
-      fill="hsl(0, 0%, ${lightness * 100}%)"
-      transform="translate(${x} ${y}) rotate(${turn}) scale(${size / OUTLINE_FONT.unitsPerEm})"/>`,
+  const { unitsPerEm } = OUTLINE_FONT;
+  // Against a photograph's detail, letters need a white rim all round.
+  const marks = marksFor({ width, height }, advance / unitsPerEm).map(
+    ({ x, y, size, turn, opacity }) => `<path d="${outlines.join('')}" opacity="${opacity}"
+      stroke="white" stroke-width="${unitsPerEm / 3}" stroke-linejoin="round" paint-order="stroke"
+      transform="translate(${x} ${y}) rotate(${turn}) scale(${size / unitsPerEm})"/>`,
   );
   return Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
     <g transform="matrix(1 0 0 -1 0 ${height})">${marks.join('')}</g>
