@@ -31,6 +31,7 @@ router.delete('/rooms/:id/members/:memberId', requireOwner, participants.remove)
 router.get('/rooms/:id/documents', requireSeat, documents.list);
 router.get('/rooms/:id/search', requireSeat, searchLimiter, documents.search);
 router.post('/rooms/:id/documents', requireEditor, requireClientEdit, documents.add);
+router.patch('/rooms/:id/folders', requireOwner, documents.updateFolder);
 router.patch('/rooms/:id/documents/:documentId', requireOwner, documents.update);
 router.delete('/rooms/:id/documents/:documentId', requireOwner, documents.remove);
 router.post('/rooms/:id/documents/:documentId/share', requireOwner, documents.share);

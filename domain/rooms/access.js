@@ -1,5 +1,5 @@
 import { todayIn } from '../dates.js';
-import { forbidden, invalid } from '../refusal.js';
+import { forbidden, invalid, Refusal } from '../refusal.js';
 
 // A `room` is always one reader's view of it: it holds their `role`, their `party` and `isOwner`.
 
@@ -54,9 +54,15 @@ export const audienceOfVersion = (room, document, chosen = EVERYONE) =>
 export const spellParty = (known, name) =>
   known.find((other) => other.toLowerCase() === name.toLowerCase()) ?? name;
 
-/** Returns the participant whom an invitation repeats, if any. It never moves them to a rival. */
-export const checkInvitation = (members, { email, party }) => {
+/**
+ * Returns the participant whom an invitation repeats, if any. It never moves them to a rival, and
+ * one that waited in a queue never undoes a removal or a change of role.
+ */
+export const checkInvitation = (members, { email, party, role, baseVersion }) => {
   const present = members.find((member) => member.email === email);
+  if (baseVersion && baseVersion !== present?.version && role !== present?.role) {
+    throw new Refusal('wrong_state', 'This person has since been removed or given another role');
+  }
   if (present?.isOwner) throw invalid({ email: 'The owner is already in the room' });
   if (present?.party && party && spellParty([present.party], party) !== present.party) {
     throw invalid({ party: 'This person is in another party. Remove them first.' });

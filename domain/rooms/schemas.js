@@ -1,6 +1,15 @@
 import { z } from 'zod';
 import { COLLECTIONS } from '../records/collections.js';
-import { calendarDate, count, email, id, oneOf, requiredText, text } from '../validation.js';
+import {
+  calendarDate,
+  count,
+  email,
+  id,
+  moment,
+  oneOf,
+  requiredText,
+  text,
+} from '../validation.js';
 import { EVERYONE } from './access.js';
 
 export const ROOM_ROLES = ['viewer', 'editor'];
@@ -40,6 +49,7 @@ export const roomChangesSchema = z
 
 export const invitationSchema = z.object({
   id: id.optional(),
+  baseVersion: count.optional(),
   email,
   name: text(300).nullish(),
   role: oneOf(ROOM_ROLES),
@@ -51,6 +61,7 @@ export const memberChangesSchema = z.object({ role: oneOf(ROOM_ROLES) });
 export const additionSchema = z.object({
   ...placement,
   sourceDocumentId: id,
+  sourceFileVersion: count.optional(),
   title: documentFields.title.optional(),
 });
 
@@ -64,12 +75,12 @@ export const documentChangesSchema = z
   .object({ title: documentFields.title, folder, audience })
   .partial();
 
+export const folderRenamingSchema = z.object({ folder, name: folder });
+
 export const postedViewSchema = z.object({
   id: id.optional(),
   documentId: id,
   action: z.literal('view', 'A device can only report views'),
   fileVersion: count.optional(),
-  at: z.iso
-    .datetime({ offset: true, error: 'Give a time such as 2026-03-14T09:30:00Z' })
-    .regex(/^[12]/, 'This time is out of range'),
+  at: moment,
 });

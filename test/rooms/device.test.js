@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { addDays, todayIn } from '../../domain/dates.js';
 import { signOut } from '../../src/services/accountService.js';
-import { removeMember } from '../../src/services/rooms/ownerCommands.js';
+import { changeRole, removeMember } from '../../src/services/rooms/ownerCommands.js';
 import {
   addDocuments,
   createRoom,
@@ -91,12 +91,21 @@ test('an outsider’s device keeps no file', async () => {
   await assert.rejects(read(), { code: 'offline' });
 });
 
-test('a cached file does not open once the room has expired, even offline', async () => {
+test('a cached file does not open once the room has expired, and goes, even offline', async (t) => {
   const room = await openRoom(firm, { expiresOn: addDays(todayIn(firm.timeZone), 1) });
-  const { tablet, read } = await tabletIn(room, await room.invite(reader, 'viewer'));
+  const { tablet, read, cachedFiles } = await tabletIn(room, await room.invite(reader, 'viewer'));
   await read();
-  Object.assign(tablet, { network: NO_NETWORK, clockSkew: 72 * HOUR_MS });
+  tablet.network = NO_NETWORK;
+  let now = Date.now();
+  t.mock.method(Date, 'now', () => now);
+  for (const end = now + 72 * HOUR_MS; now < end; now += 6 * HOUR_MS) {
+    await tablet.device.session.touch();
+  }
   await assert.rejects(read(), { code: 'not_found' });
+
+  await tablet.sync();
+  assert.deepEqual([await cachedFiles(), tablet.snapshot('room', room)], [0, undefined]);
+  assert.ok(tablet.snapshot('clients'), 'the session and the rest of the cache stay');
 });
 
 test('a room is created, filled and opened to a bidder offline, and arrives in order', async () => {
@@ -153,4 +162,65 @@ test('a version queued behind a colleague’s is a conflict, and "Keep mine" add
     versions.map(({ uploadedByName }) => uploadedByName),
     [firm.name, 'Di', 'Ed'],
   );
+});
+
+test('a queued addition brings the version that was chosen, and not a colleague’s later one', async () => {
+  const room = await openRoom(firm);
+  const source = await firm.add.document(await firm.add.entity());
+  const { tablet, seen } = await tabletIn(room, owner);
+  const add = (document) =>
+    addDocuments(tablet.device, seen, { items: [{ document }], audience: 'everyone' });
+  await assert.rejects(add({ ...source, fileVersion: 2, queuedAs: 'a.pdf' }), /has synced/);
+  await add(source);
+  await uploadVersion(owner, source, 'With privileged notes');
+  await tablet.sync();
+
+  const [, { sha256, hasNewerSource }] = await room.list('documents');
+  assert.deepEqual([sha256, hasNewerSource], [source.sha256, true]);
+});
+
+test('a resent invitation that waited in the queue undoes no removal and no change of role', async () => {
+  const room = await openRoom(firm);
+  const members = [];
+  for (const name of ['Removed', 'Demoted', 'Unchanged']) {
+    members.push((await room.admit(name, 'editor', 'A')).member);
+  }
+  const { tablet, seen } = await tabletIn(room, owner);
+  const [removed, demoted, unchanged] = members;
+  for (const member of [...members, unchanged]) {
+    await invite(tablet.device, { room: seen, members }, member);
+  }
+  await removeMember(tablet.device, removed);
+  await changeRole(tablet.device, demoted, 'viewer');
+  await tablet.sync();
+
+  assert.deepEqual(
+    (await room.list('members')).slice(1).map(({ name, role }) => `${name} ${role}`),
+    ['Demoted viewer', 'Unchanged editor'],
+  );
+  assert.deepEqual(
+    tablet.pending().map(({ recordId, status }) => [recordId, status]),
+    [removed, demoted].map(({ id }) => [id, 'refused']),
+  );
+});
+
+test('a view made offline keeps the title that was read', async () => {
+  const room = await openRoom(firm);
+  const { tablet, document, read, views } = await tabletIn(
+    room,
+    await room.invite(reader, 'viewer'),
+  );
+  await read();
+  Object.assign(tablet, { network: NO_NETWORK, clockSkew: -HOUR_MS });
+  await read();
+  for (const title of ['Old lease', 'Expired lease']) {
+    await owner.api.patch(`${room.path}/documents/${document.id}`, { title });
+  }
+  await tablet.reconnect();
+  const [{ title, at }] = await views();
+  assert.equal(title, 'Lease');
+
+  const latecomer = await room.admit('Vi', 'viewer', 'A');
+  await latecomer.api.post(`${room.path}/events`, { documentId: document.id, action: 'view', at });
+  assert.equal((await room.list('events', latecomer))[0].title, 'Expired lease');
 });

@@ -14,6 +14,7 @@ import {
 import {
   addFromMinuteBook,
   removeRoomDocument,
+  renameFolder,
   updateRoomDocument,
   uploadToRoom,
 } from '../../services/rooms/documents/placementService.js';
@@ -63,6 +64,8 @@ export const create = writeInRoom(
 export const update = writeInRoom((tx, seat, { params, body }) =>
   updateRoomDocument(tx, seat, targetOf(params.documentId, body), body),
 );
+
+export const updateFolder = writeInRoom((tx, seat, { body }) => renameFolder(tx, seat, body));
 
 export const remove = writeInRoom((tx, seat, { params }) =>
   removeRoomDocument(tx, seat, params.documentId),

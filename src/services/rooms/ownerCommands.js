@@ -48,6 +48,9 @@ const sendForDocument = (device, document, method, action, body) =>
 export const updateDocument = async (device, document, input) =>
   sendForDocument(device, document, 'PATCH', '', changed(documentChangesSchema, document, input));
 
+export const renameFolder = (device, room, folder, name) =>
+  send(device, room.id, 'PATCH', '/folders', { folder, name });
+
 export const updateFromMinuteBook = (device, document) =>
   sendForDocument(device, document, 'POST', '/refresh');
 

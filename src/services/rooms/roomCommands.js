@@ -55,10 +55,11 @@ export const createRoom = async ({ store, queue, adapters }, client, input) => {
 
 export const invite = async ({ queue, adapters }, { room, members }, input) => {
   const invitation = parse(invitationSchema, input);
-  const id = checkInvitation(members, invitation)?.id ?? adapters.newId();
+  const { id = adapters.newId(), version } = checkInvitation(members, invitation) ?? {};
   const { email, name } = invitation;
+  const payload = { ...invitation, id, baseVersion: version || undefined };
   const more = { ...inRoom(room), label: email, shown: { name: name || email } };
-  await queue.add([draftCreation('inviteToRoom', 'roomMembers', { ...invitation, id }, more)]);
+  await queue.add([draftCreation('inviteToRoom', 'roomMembers', payload, more)]);
 };
 
 /** Adds `items`, each a minute book's `{document}` or a picked `{file}`, to one folder. */
@@ -71,13 +72,15 @@ export const addDocuments = async ({ queue, adapters }, room, { items, folder, a
     const more = { ...inRoom(room), label: payload.title, shown: { mimeType, versions: [] } };
     return draftCreation(type, 'roomDocuments', payload, more);
   };
-  const fromMinuteBook = (source) =>
-    draft(
-      'addToRoom',
-      additionSchema,
-      { sourceDocumentId: source.id, title: source.title },
-      source,
-    );
+  // It names the version that was chosen, since a colleague's later one may arrive while it waits.
+  const fromMinuteBook = (source) => {
+    const { id, title, fileVersion, queuedAs } = source;
+    if (queuedAs && fileVersion > 1) {
+      throw invalid({ items: `Add “${title}” once its new version has synced` });
+    }
+    const fields = { sourceDocumentId: id, sourceFileVersion: fileVersion, title };
+    return { ...draft('addToRoom', additionSchema, fields, source), needs: [room.id, id] };
+  };
   const byUpload = (file) => {
     checkUpload(file);
     const fields = {

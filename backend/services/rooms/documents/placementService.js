@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal } from '../../../../domain/refusal.js';
+import { invalid, notFound, Refusal } from '../../../../domain/refusal.js';
 import { audienceOfAddition } from '../../../../domain/rooms/access.js';
 import {
   additionSchema,
   documentChangesSchema,
+  folderRenamingSchema,
   MAX_DOCUMENTS,
   roomUploadSchema,
 } from '../../../../domain/rooms/schemas.js';
@@ -13,7 +14,7 @@ import { requireVersion } from '../../records/recordRows.js';
 import { logEvents } from '../log/eventService.js';
 import { storedAudience } from '../partyService.js';
 import { auditInRoom } from '../roomAccess.js';
-import { findDocument, readRoomDocument } from './documentReads.js';
+import { findDocument, readRoomDocument, selectDocuments } from './documentReads.js';
 import { keepUpload, placeFile, takeFromMinuteBook } from './versionService.js';
 
 // A folder that the seat cannot see counts as new, so its place cannot confirm a guessed name.
@@ -69,7 +70,7 @@ const checkedAddition = async (tx, seat, schema, input) => {
 
 export const addFromMinuteBook = async (tx, seat, input) => {
   const placement = await checkedAddition(tx, seat, additionSchema, input);
-  const source = await takeFromMinuteBook(tx, seat, placement.sourceDocumentId);
+  const source = await takeFromMinuteBook(tx, seat, placement);
   const { category, title, docDate } = source;
   return addDocument(tx, seat, { category, title, docDate, ...placement }, source);
 };
@@ -79,6 +80,19 @@ export const uploadToRoom = async (tx, seat, input, upload) => {
   return addDocument(tx, seat, document, await keepUpload(tx, upload));
 };
 
+const noteChanges = async (tx, seat, ids, change) => {
+  await tx.db.query(
+    `UPDATE documents SET version = version + 1, updated_at = now(), updated_by_name = $2
+     WHERE id = ANY ($1)`,
+    [ids, seat.member.name],
+  );
+  await auditInRoom(
+    tx,
+    seat,
+    ids.map((recordId) => ({ action: 'update', collection: 'roomDocuments', recordId, ...change })),
+  );
+};
+
 /** Renames a document, moves it to the end of another folder or changes its audience. */
 export const updateRoomDocument = async (tx, seat, { id, baseVersion }, input) => {
   const changes = parse(documentChangesSchema, input);
@@ -86,11 +100,7 @@ export const updateRoomDocument = async (tx, seat, { id, baseVersion }, input) =
   requireVersion(current, baseVersion);
   const { title, folder, audience } = { ...current, ...changes };
 
-  await tx.db.query(
-    `UPDATE documents SET title = $2, version = version + 1, updated_at = now(), updated_by_name = $3
-     WHERE id = $1`,
-    [id, title, seat.member.name],
-  );
+  await tx.db.query('UPDATE documents SET title = $2 WHERE id = $1', [id, title]);
   await tx.db.query('UPDATE room_documents SET audience = $2 WHERE document_id = $1', [
     id,
     await storedAudience(tx, seat, audience),
@@ -102,14 +112,29 @@ export const updateRoomDocument = async (tx, seat, { id, baseVersion }, input) =
       [id, folder, await folderPosition(tx, seat, folder)],
     );
   }
-  await auditInRoom(tx, seat, {
-    action: 'update',
-    collection: 'roomDocuments',
-    recordId: id,
+  await noteChanges(tx, seat, [id], {
     before: Object.fromEntries(Object.keys(changes).map((field) => [field, current[field]])),
     after: changes,
   });
   return readRoomDocument(tx, seat, id);
+};
+
+/** Gives a folder another name. It keeps its number, and its documents keep theirs. */
+export const renameFolder = async (tx, seat, input) => {
+  const { folder, name } = parse(folderRenamingSchema, input);
+  const documents = await selectDocuments(tx, seat);
+  const idsIn = (wanted) => documents.filter((one) => one.folder === wanted).map(({ id }) => id);
+  const ids = idsIn(folder);
+  if (ids.length === 0) throw notFound();
+  if (name === folder) return { name };
+  if (idsIn(name).length > 0) throw invalid({ name: 'Another folder has this name' });
+
+  await tx.db.query('UPDATE room_documents SET folder = $2 WHERE document_id = ANY ($1)', [
+    ids,
+    name,
+  ]);
+  await noteChanges(tx, seat, ids, { before: { folder }, after: { folder: name } });
+  return { name };
 };
 
 export const removeRoomDocument = async (tx, seat, id) => {

@@ -28,15 +28,17 @@ export const keepUpload = async (tx, upload) => {
   return { fileKey: await storeFile(tx, upload), fileName: upload.fileName };
 };
 
-/** A document of the room's client as its minute book has it now. The room shares its stored file. */
-export const takeFromMinuteBook = async (tx, { actor, room }, sourceId) => {
+/** A version, or else the latest, of a document of the room's client. The room shares its stored file. */
+export const takeFromMinuteBook = async (tx, seat, { sourceDocumentId, sourceFileVersion }) => {
+  const { actor, room } = seat;
   await requireClient(tx, actor, room.clientId, 'edit');
-  const source = await readDocument(tx, actor, sourceId);
+  const source = await readDocument(tx, actor, sourceDocumentId);
   if (source.clientId !== room.clientId) {
     throw new Refusal('wrong_client', 'This document belongs to another client');
   }
-  await checkStampable(tx, { path: tx.files.pathOf(source.fileKey), mimeType: source.mimeType });
-  return { ...source, sourceVersion: source.fileVersion };
+  const file = fileVersionOf(source, sourceFileVersion);
+  await checkStampable(tx, { path: tx.files.pathOf(file.fileKey), mimeType: file.mimeType });
+  return { ...source, ...file, sourceVersion: file.fileVersion };
 };
 
 const addVersion = async (tx, seat, { id, audience }, file) => {
@@ -64,7 +66,7 @@ export const updateFromMinuteBook = async (tx, seat, target) => {
   if (!document.hasNewerSource) {
     throw new Refusal('wrong_state', 'The minute book has no newer version of this document');
   }
-  const source = await takeFromMinuteBook(tx, seat, document.sourceDocumentId);
+  const source = await takeFromMinuteBook(tx, seat, document);
   return addVersion(tx, seat, target, source);
 };
 

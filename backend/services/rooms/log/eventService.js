@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../../../domain/refusal.js';
+import { isInFirm } from '../../../../domain/rooms/access.js';
 import { postedViewSchema } from '../../../../domain/rooms/schemas.js';
 import { parse } from '../../../../domain/validation.js';
 import { firstRow } from '../../../config/database.js';
@@ -62,10 +63,25 @@ export const logEvents = async (tx, seat, events) => {
   );
 };
 
+// Only the firm reads offline. An outsider who named an early time could learn a title they never saw.
+const asTitledAt = async ({ db }, { room }, document, at) => {
+  if (!isInFirm(room)) return document;
+  const earlier = await firstRow(
+    db,
+    `SELECT before ->> 'title' AS title FROM audit_events
+     WHERE client_id = $1 AND at > $2 AND record_id = $3 AND before ? 'title'
+     ORDER BY at, id LIMIT 1`,
+    [room.clientId, at, document.id],
+  );
+  return { ...document, ...earlier };
+};
+
 /** Records a view that a device made from its cache, once, with the time at which it was made. */
 export const reportView = async (tx, seat, input) => {
-  const { id = randomUUID(), documentId, fileVersion, at } = parse(postedViewSchema, input);
-  const document = await findDocument(tx, seat, documentId, { withRemoved: true });
+  const { id = randomUUID(), documentId, fileVersion, ...view } = parse(postedViewSchema, input);
+  const at = new Date(view.at);
+  const current = await findDocument(tx, seat, documentId, { withRemoved: true });
+  const document = await asTitledAt(tx, seat, current, at);
   const version = fileVersionOf(document, fileVersion);
   const find = () =>
     firstRow(
@@ -77,7 +93,7 @@ export const reportView = async (tx, seat, input) => {
 
   await lockLog(tx, seat);
   if (!(await find())) {
-    await logEvents(tx, seat, [{ id, action: 'view', document, version, at: new Date(at) }]);
+    await logEvents(tx, seat, [{ id, action: 'view', document, version, at }]);
   }
   const event = await find();
   if (event.userId !== seat.actor.userId || event.documentId !== documentId) {
