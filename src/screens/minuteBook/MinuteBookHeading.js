@@ -8,10 +8,12 @@ import RecordMenu from '../../components/modals/RecordMenu.js';
 import UnsyncedBadge from '../../components/sync/UnsyncedBadge.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
 import { useLayout } from '../../hooks/useLayout.js';
+import { useScreenModal } from '../../hooks/useModal.js';
 import { entityKindText, fieldText } from '../../locales/fieldText.js';
 import { formatDate, joinFacts } from '../../locales/format.js';
 import common from '../../styles/common.js';
 import { space } from '../../styles/theme.js';
+import BookPdfModal from '../bookPdf/BookPdfModal.js';
 import EntityModal from '../entities/EntityModal.js';
 
 const MinuteBookHeading = ({ entity, asOf, canEdit }) => {
@@ -19,6 +21,7 @@ const MinuteBookHeading = ({ entity, asOf, canEdit }) => {
   const navigation = useNavigation();
   const { isPhone, isWide } = useLayout();
   const { id: entityId, clientId, legalName, status, incorporatedOn } = entity;
+  const open = useScreenModal();
   const goBack = useGoBack(['Entities', { clientId }]);
 
   return (
@@ -53,6 +56,13 @@ const MinuteBookHeading = ({ entity, asOf, canEdit }) => {
         record={entity}
         editor={EntityModal}
         canEdit={canEdit}
+        items={[
+          {
+            label: t('bookPdf.title'),
+            icon: 'book-arrow-down-outline',
+            onPress: () => open(BookPdfModal, { entity, asOf }),
+          },
+        ]}
         variant="secondary"
         onDeleted={isWide ? () => navigation.replaceParams({ clientId }) : goBack}
       />
