@@ -17,6 +17,7 @@ export const show = async ({ context, actor, params, query }, res) =>
 
 export const pass = submit(show, async (tx, { actor, params, body }) => {
   const { toUserId } = parse(colleagueSchema, body);
+  await requireMember(tx, actor, params.id);
   const count = await passRooms(tx, actor, { fromUserId: params.id, toUserId });
   const { displayName } = await requireMember(tx, actor, toUserId);
   return {
