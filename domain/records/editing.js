@@ -3,11 +3,24 @@ import { invalid } from '../refusal.js';
 import { id, parse } from '../validation.js';
 import { COLLECTIONS } from './collections.js';
 
+// Judged on the fields that are sound even if others are not, so that a form shows every problem.
+const spanningRules = (problems) =>
+  z.superRefine(
+    (record, context) => {
+      const faulty = context.issues.map(({ path }) => path[0]);
+      const sound = Object.entries(record).filter(([field]) => !faulty.includes(field));
+      for (const [field, message] of Object.entries(problems?.(Object.fromEntries(sound)) || {})) {
+        context.addIssue({ code: 'custom', path: [field], message });
+      }
+    },
+    { when: () => true },
+  );
+
 const SCHEMAS = Object.fromEntries(
-  Object.entries(COLLECTIONS).map(([collection, { parent, fixed, editable = {} }]) => [
+  Object.entries(COLLECTIONS).map(([collection, { parent, fixed, editable = {}, problems }]) => [
     collection,
     {
-      create: z.object({ id, [parent]: id, ...fixed, ...editable }),
+      create: z.object({ id, [parent]: id, ...fixed, ...editable }).check(spanningRules(problems)),
       update: z.object(editable).partial(),
     },
   ]),
@@ -16,17 +29,11 @@ const SCHEMAS = Object.fromEntries(
 const defined = (values) =>
   Object.fromEntries(Object.entries(values ?? {}).filter(([, value]) => value !== undefined));
 
-const checked = (collection, record) => {
-  const problems = COLLECTIONS[collection].problems?.(record);
-  if (problems) throw invalid(problems);
-  return record;
-};
-
 /** A whole, valid record from what a form or a request gave. Throws a Refusal otherwise. */
 export const newRecord = (collection, input) => {
   const { defaults } = COLLECTIONS[collection];
   const fields = parse(SCHEMAS[collection].create, { ...defaults, ...defined(input) });
-  return checked(collection, { ...defaults, ...fields });
+  return { ...defaults, ...fields };
 };
 
 /** The editable fields of `input` that differ from the record, cleaned. */
@@ -41,5 +48,9 @@ export const applyChanges = (collection, record, changes, today) =>
   COLLECTIONS[collection].revise?.(record, changes, today) ?? { ...record, ...changes };
 
 /** The record after `changes`. Throws a Refusal if it would break a rule that spans fields. */
-export const revisedRecord = (collection, record, changes, today) =>
-  checked(collection, applyChanges(collection, record, changes, today));
+export const revisedRecord = (collection, record, changes, today) => {
+  const revised = applyChanges(collection, record, changes, today);
+  const problems = COLLECTIONS[collection].problems?.(revised);
+  if (problems) throw invalid(problems);
+  return revised;
+};

@@ -8,8 +8,10 @@ export const voidSchema = z.object({ reason: requiredText(1000) });
 export const entryProblems = ({ kind, fromHolderId, toHolderId }) => {
   if (kind === 'issue' && fromHolderId) return { fromHolderId: 'An issue has no seller' };
   if (kind === 'cancel' && toHolderId) return { toHolderId: 'A cancellation has no recipient' };
-  if (kind !== 'issue' && !fromHolderId) return { fromHolderId: 'Choose who gives up the shares' };
-  if (kind !== 'cancel' && !toHolderId) return { toHolderId: 'Choose who receives the shares' };
+  const missing = {};
+  if (kind !== 'issue' && !fromHolderId) missing.fromHolderId = 'Choose who gives up the shares';
+  if (kind !== 'cancel' && !toHolderId) missing.toHolderId = 'Choose who receives the shares';
+  if (Object.keys(missing).length > 0) return missing;
   return fromHolderId === toHolderId && { toHolderId: 'Choose a different holder' };
 };
 
