@@ -8,8 +8,8 @@ import { signInLimiter } from './middleware/rateLimiter.js';
 import { noStore, securityHeaders } from './middleware/securityHeaders.js';
 import auth from './routes/auth.js';
 import bookExports from './routes/bookExports.js';
-import desktop from './routes/desktop.js';
 import comparisons from './routes/comparisons.js';
+import desktop from './routes/desktop.js';
 import documents from './routes/documents.js';
 import health from './routes/health.js';
 import imports from './routes/import.js';
@@ -39,17 +39,9 @@ export const createApp = (context, extraRouters) => {
   app.use(noStore, jsonBody);
   app.use('/admin', portalPages);
   app.use(['/auth', '/admin/sign-in'], signInLimiter(context));
-  app.use(documents);
-  app.use(bookExports);
-  app.use(records);
-  app.use(rooms);
-  app.use(comparisons);
-  app.use(search);
-  app.use(tasks);
-  app.use(desktop);
-  app.use(auth);
-  app.use(portal);
-  app.use(imports);
+  // Documents come first, because they decide whether an id is a room's or a minute book's.
+  app.use(documents, records, comparisons, search, bookExports, tasks, rooms, auth);
+  app.use(desktop, portal, imports);
   app.use(health, ...extraRouters);
 
   app.use('/admin', unknownRoute, portalErrorPage);

@@ -19,7 +19,7 @@ const ADVICE = {
   42501: `Your PostgreSQL role may not create databases. Allow it with\n  sudo -u postgres psql -c 'ALTER ROLE "${PGUSER}" CREATEDB'`,
 };
 
-export class PostgresAdvice extends Error {}
+class PostgresAdvice extends Error {}
 
 /** A database on the server that DATABASE_URL names, or on the local socket that psql would use. */
 export const databaseUrlFor = (name) => {

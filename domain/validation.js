@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { isCalendarDate } from './dates.js';
 import { invalid } from './refusal.js';
 
-export const MAX_NAME_LENGTH = 300;
+const MAX_NAME_LENGTH = 300;
 export const MAX_TEXT_LENGTH = 10_000;
 
 const REQUIRED = 'This is required';

@@ -18,7 +18,7 @@ const ENVIRONMENT = z.object({
   TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
 });
 
-export class SettingsError extends Error {}
+class SettingsError extends Error {}
 
 export const readSettings = (environment) => {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));

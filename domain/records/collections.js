@@ -8,7 +8,7 @@ export const ENTITY_TYPES = ['corporation', 'LLC', 'partnership', 'trust', 'othe
 export const ENTITY_STATUSES = ['active', 'dissolved', 'amalgamated'];
 export const OFFICER_ROLES = ['director', 'president', 'secretary', 'treasurer', 'other'];
 export const HOLDER_TYPES = ['person', 'entity'];
-export const ENTRY_KINDS = ['issue', 'transfer', 'cancel'];
+const ENTRY_KINDS = ['issue', 'transfer', 'cancel'];
 export const DOCUMENT_CATEGORIES = [
   'articles',
   'bylaws',

@@ -5,7 +5,7 @@ import { email, oneOf, parse, requiredText } from '../../../domain/validation.js
 import { firstRow } from '../../config/database.js';
 import { audit } from '../auditService.js';
 
-export const userSchema = z.object({ email, displayName: requiredText(), role: oneOf(ROLES) });
+const userSchema = z.object({ email, displayName: requiredText(), role: oneOf(ROLES) });
 
 /** The User record, from `users u LEFT JOIN firms f`. */
 export const USER_FIELDS = `u.id, u.email, u.display_name AS "displayName", u.firm_id AS "firmId",
