@@ -54,6 +54,10 @@ const aDocument = (make, body) => async (world) => ({
   params: { id: world.room.id, documentId: (await make(world)).id },
   body: body && { ...body, baseVersion: 1 },
 });
+const aFolder = async ({ room, file }) => {
+  const { folder } = await room.upload('Secret draft', { file, folder: randomUUID() });
+  return { params: { id: room.id }, body: { folder, name: randomUUID() } };
+};
 const SHARING = { fileVersion: 1, audience: ['Bidder A'] };
 
 const view = ({ roomDocument }) => ({
@@ -83,6 +87,7 @@ export const ROOM_CALLS = [
   ['GET /rooms/:id/documents', PARTICIPANTS, inRoom()],
   ['GET /rooms/:id/search', PARTICIPANTS, asking(() => ({ q: 'secret', after: 'page-0' }))],
   ['POST /rooms/:id/documents', ATTORNEY, sending(fromMinuteBook)],
+  ['PATCH /rooms/:id/folders', ATTORNEY, aFolder],
   ['PATCH /rooms/:id/documents/:documentId', ATTORNEY, aDocument(uploaded, PLACE)],
   ['DELETE /rooms/:id/documents/:documentId', ATTORNEY, aDocument(uploaded)],
   ['POST /rooms/:id/documents/:documentId/share', ATTORNEY, aDocument(uploaded, SHARING)],
