@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { firstRow } from '../../backend/config/database.js';
 import { csrfTokenFor } from '../../backend/middleware/portalSession.js';
+import { isId } from '../../domain/validation.js';
 import { startBackend } from '../support/backend.js';
 import { assertLogsAreClean } from './logs.js';
 import { CALLS, routesOf, send } from './routes/calls.js';
@@ -11,11 +12,11 @@ import { createWorld } from './routes/world.js';
 // The browser app's own files, which are the same for everyone.
 const APP_SCREENS = 'GET /^[^.]*$/';
 
-let backend, world;
+let backend, world, otherWorld;
 
 before(async () => {
   backend = await startBackend();
-  world = await createWorld(backend);
+  [world, otherWorld] = await Promise.all([createWorld(backend), createWorld(backend)]);
 });
 after(() => backend.stop());
 
@@ -61,6 +62,38 @@ test('each route answers those who are allowed, and shows and changes nothing fo
     if (call.allowed !== ANYONE) await assertRefused(call, others);
     for (const name of call.allowed) await assertAnswered(call, name);
   }
+});
+
+/** Each `[part, field]` of a request that names a record which exists. */
+const pointersIn = async (request) => {
+  const pointers = [];
+  for (const part of ['params', 'body']) {
+    for (const [field, value] of Object.entries(request[part] ?? {})) {
+      const sql = 'SELECT FROM audit_events WHERE record_id = $1 LIMIT 1';
+      if (isId(value) && (await firstRow(backend.context.db, sql, [value]))) {
+        pointers.push([part, field]);
+      }
+    }
+  }
+  return pointers;
+};
+
+test('a write that is allowed is refused once any one of its ids is another firm’s', async () => {
+  let tried = 0;
+  for (const { route, allowed, prepare } of CALLS) {
+    if (route.startsWith('GET') || !ENTRUSTED.includes(allowed[0])) continue;
+    const request = await prepare(world, {});
+    const pointers = await pointersIn(request);
+    if (pointers.length < 2) continue;
+    const theirs = await prepare(otherWorld, {});
+    for (const [part, field] of pointers) {
+      const mixed = { ...request, [part]: { ...request[part], [field]: theirs[part][field] } };
+      const { status } = await send(backend, route, world.callers[allowed[0]], mixed);
+      assert.ok([404, 422].includes(status), `${route} gave ${status} for their ${field}`);
+      tried += 1;
+    }
+  }
+  assert.ok(tried > 30, `only ${tried} were tried`);
 });
 
 test('every portal form needs its own session’s CSRF token', async () => {
