@@ -3,16 +3,29 @@ import { loadPdfEngine } from './pdfEngine.js';
 
 // On a wide screen, a page as wide as the window would show only a few lines.
 const LARGEST_FIT = 1.2;
+const PIXELS_PER_POINT = 96 / 72;
+const MARGINS = 24;
+const PAGES_MEASURED = 12;
 
-const fit = (viewer, zoom) => {
-  if (viewer.container.clientWidth === 0) return;
-  viewer.currentScaleValue = 'page-width';
-  viewer.currentScale = Math.min(viewer.currentScale, LARGEST_FIT) * zoom;
+/** The widest of the first pages, short of a fold-out that would make the rest too small to read. */
+const widthToFit = async (pdf) => {
+  const length = Math.min(pdf.numPages, PAGES_MEASURED);
+  const pages = await Promise.allSettled(Array.from({ length }, (_, at) => pdf.getPage(at + 1)));
+  const widths = pages
+    .flatMap(({ value: page }) => page?.getViewport({ scale: 1 }).width ?? [])
+    .sort((a, b) => a - b);
+  const usual = widths[Math.floor((widths.length - 1) / 2)];
+  return widths.findLast((width) => width <= usual * 2) * PIXELS_PER_POINT;
+};
+
+const fit = ({ viewer, pageWidth }, zoom) => {
+  const room = viewer.container.clientWidth - MARGINS;
+  if (room > 0) viewer.currentScale = Math.min(room / pageWidth, LARGEST_FIT) * zoom;
 };
 
 const PdfView = ({ uri, label, password, zoom, jump, onLoad, onPageChange, onError }) => {
   const container = useRef(null);
-  const [viewer, setViewer] = useState(null);
+  const [shown, setShown] = useState(null);
   const loaded = useEffectEvent(onLoad);
   const turned = useEffectEvent(onPageChange);
   const failed = useEffectEvent(onError);
@@ -31,9 +44,11 @@ const PdfView = ({ uri, label, password, zoom, jump, onLoad, onPageChange, onErr
         opening.setDocument(null);
         task.destroy();
       };
-      opening.eventBus.on('pagesinit', () => setViewer(opening));
-      opening.eventBus.on('pagechanging', ({ pageNumber }) => turned(pageNumber));
       const pdf = await task.promise;
+      const pageWidth = await widthToFit(pdf);
+      if (closed) return;
+      opening.eventBus.on('pagesinit', () => setShown({ viewer: opening, pageWidth }));
+      opening.eventBus.on('pagechanging', ({ pageNumber }) => turned(pageNumber));
       opening.setDocument(pdf);
       loaded(pdf.numPages);
     };
@@ -48,24 +63,27 @@ const PdfView = ({ uri, label, password, zoom, jump, onLoad, onPageChange, onErr
   }, [uri, password]);
 
   useEffect(() => {
-    if (!viewer) return undefined;
-    fit(viewer, zoom);
-    const observer = new ResizeObserver(() => fit(viewer, zoom));
-    observer.observe(viewer.container, { box: 'border-box' });
+    if (!shown) return undefined;
+    fit(shown, zoom);
+    const observer = new ResizeObserver(() => fit(shown, zoom));
+    observer.observe(shown.viewer.container, { box: 'border-box' });
     return () => observer.disconnect();
-  }, [viewer, zoom]);
+  }, [shown, zoom]);
 
   useEffect(() => {
-    viewer?.scrollPageIntoView({ pageNumber: Math.min(jump.page, viewer.pagesCount) });
-  }, [viewer, jump]);
+    shown?.viewer.scrollPageIntoView({ pageNumber: Math.min(jump.page, shown.viewer.pagesCount) });
+  }, [shown, jump]);
 
   return (
-    <div ref={container} style={SCROLLER} role="document" aria-label={label} tabIndex={0}>
-      <div className="pdfViewer" />
-    </div>
+    <fieldset disabled role="presentation" style={UNBOXED}>
+      <div ref={container} style={SCROLLER} role="document" aria-label={label} tabIndex={0}>
+        <div className="pdfViewer" />
+      </div>
+    </fieldset>
   );
 };
 
+const UNBOXED = { display: 'contents' };
 const SCROLLER = { position: 'absolute', inset: 0, overflow: 'auto' };
 
 export default PdfView;

@@ -20,12 +20,12 @@ const load = async () => {
   const { EventBus, PDFViewer } = await import(/* @metro-ignore */ `${BASE}pdf_viewer.mjs`);
 
   return {
-    // Forms and annotations are drawn, and nothing in a document is live.
+    // Some filled-in values show only as form controls, which PdfView disables.
     createViewer: (container) =>
       new PDFViewer({
         container,
         eventBus: new EventBus(),
-        annotationMode: pdfjs.AnnotationMode.ENABLE,
+        annotationMode: pdfjs.AnnotationMode.ENABLE_FORMS,
         annotationEditorMode: pdfjs.AnnotationEditorType.DISABLE,
         enableAutoLinking: false,
       }),
@@ -36,6 +36,8 @@ const load = async () => {
         password,
         worker,
         isEvalSupported: false,
+        // The viewer then reads a page when it comes into view, and not all of them first.
+        disableAutoFetch: true,
         cMapUrl: `${BASE}cmaps/`,
         iccUrl: `${BASE}iccs/`,
         standardFontDataUrl: `${BASE}standard_fonts/`,
