@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import App from './App.js';
 import { keepAppOffline } from './src/adapters/browser/appFiles.js';
 import { browserAdapters } from './src/adapters/browser/browserAdapters.js';
+import LaunchScreen from './src/screens/account/LaunchScreen.js';
 import { createDevice } from './src/services/createDevice.js';
 
 // The server that sent the page, unless a bundler on another port did.
@@ -12,4 +13,11 @@ const device = createDevice({ serverUrl, adapters: browserAdapters });
 // With no network this fails, and the copy from the last visit stays.
 const onReady = () => keepAppOffline().catch(() => {});
 
-registerRootComponent(() => <App device={device} onReady={onReady} />);
+// Browsers give locks and offline storage only to HTTPS and localhost.
+registerRootComponent(() =>
+  window.isSecureContext ? (
+    <App device={device} onReady={onReady} />
+  ) : (
+    <LaunchScreen problem="needsHttps" />
+  ),
+);

@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { ICON_FONT } from '../components/basics/Icon.js';
 import { useUser } from '../hooks/useDevice.js';
 import { useRunningDevice } from '../hooks/useRunningDevice.js';
+import LaunchScreen from '../screens/account/LaunchScreen.js';
 import SetPasswordScreen from '../screens/account/SetPasswordScreen.js';
 import SignInScreen from '../screens/account/SignInScreen.js';
 import AppNavigator from './AppNavigator.js';
@@ -26,7 +27,7 @@ const SessionGate = ({ onReady }) => {
     if (isReady) onReady?.();
   }, [isReady, onReady]);
 
-  if (!isReady) return null;
+  if (!isReady) return <LaunchScreen />;
   if (!user && !hadToSignIn) setHadToSignIn(true);
   if (arrival.token) return <SetPasswordScreen token={arrival.token} onDone={setArrival} />;
   if (!user) return <SignInScreen arrival={arrival} onSignedIn={() => setArrival({})} />;
