@@ -5,13 +5,11 @@ export const useSubmit = (form, save) => {
   const explain = useErrorText();
 
   const showFailure = (error) => {
-    const problems = Object.entries(error.fields ?? {}).filter(
-      ([name]) => name in form.getValues(),
+    const names = Object.keys(form.getValues()).filter((name) => error.fields?.[name]);
+    names.forEach((name, index) =>
+      form.setError(name, { message: error.fields[name] }, { shouldFocus: index === 0 }),
     );
-    problems.forEach(([name, message], index) =>
-      form.setError(name, { message }, { shouldFocus: index === 0 }),
-    );
-    if (problems.length === 0) form.setError('root', { message: explain(error) });
+    if (names.length === 0) form.setError('root', { message: explain(error) });
   };
 
   return useAction(() => form.handleSubmit(save)().catch(showFailure));

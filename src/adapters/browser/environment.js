@@ -21,4 +21,9 @@ export const lifecycle = {
   onForeground: (listener) =>
     listen(document, ['visibilitychange'], () => document.hidden || listener()),
   onInput: (listener) => listen(document, ['pointerdown', 'keydown', 'wheel'], listener),
+  askBeforeUnload: () => {
+    const ask = (event) => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  },
 };

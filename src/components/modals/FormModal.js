@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
 import { useModal } from '../../hooks/useModal.js';
 import { useSubmit } from '../../hooks/useSubmit.js';
 import { useToast } from '../../hooks/useToast.js';
@@ -19,16 +20,16 @@ const FormModal = ({ title, form, submitLabel, doneMessage, onSubmit, onClose, c
     onClose();
   });
 
-  const leave = () => {
-    if (!isDirty) return onClose();
-    return open(ConfirmModal, {
+  const askFirst = (onConfirm) =>
+    open(ConfirmModal, {
       title: t('common.leaveForm.title'),
       message: t('common.leaveForm.message'),
       cancelLabel: t('common.leaveForm.stay'),
       confirmLabel: t('common.discard'),
-      onConfirm: onClose,
+      onConfirm,
     });
-  };
+  const leave = () => (isDirty ? askFirst(onClose) : onClose());
+  useLeaveGuard(isDirty && !busy, askFirst);
 
   const buttons = (
     <>

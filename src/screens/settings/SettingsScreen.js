@@ -7,6 +7,7 @@ import Screen from '../../components/layout/Screen.js';
 import { useDevice, useUser } from '../../hooks/useDevice.js';
 import { useModal } from '../../hooks/useModal.js';
 import CacheCard from './CacheCard.js';
+import PortalCard from './PortalCard.js';
 import SignOutModal from './SignOutModal.js';
 import SyncCard from './SyncCard.js';
 
@@ -27,6 +28,7 @@ const SettingsScreen = () => {
   return (
     <Screen title={t('sync.settings.title')} subtitle={user.firmName} actions={signOut}>
       <Page readable>
+        {user.role === 'admin' && <PortalCard />}
         <SyncCard />
         <CacheCard />
         <Card title={t('sync.settings.profile')}>
