@@ -16,6 +16,7 @@ import { colors, size } from '../../styles/theme.js';
 import MinuteBook from '../minuteBook/MinuteBook.js';
 import EntityList from './EntityList.js';
 import EntityModal from './EntityModal.js';
+import { useFirstBook } from './useFirstBook.js';
 
 /** A client's entities and one minute book: side by side where there is room, else one at a time. */
 const EntitiesScreen = ({ route, navigation }) => {
@@ -30,6 +31,7 @@ const EntitiesScreen = ({ route, navigation }) => {
     selectOfflineCopyTime(state, 'minuteBook', entityId),
   );
   const entities = structure.data?.entities;
+  useFirstBook(isWide && !entityId && entities);
 
   const openEntity = (id) =>
     isWide
@@ -51,13 +53,6 @@ const EntitiesScreen = ({ route, navigation }) => {
     return <EntityList structure={structure.data} selectedId={entityId} onOpen={openEntity} />;
   };
 
-  const renderBook = () =>
-    entityId ? (
-      <MinuteBook key={entityId} />
-    ) : (
-      <EmptyState icon="book-open-outline" message={t('records.entities.choose')} />
-    );
-
   // Each pane keeps its place in the tree, so that turning the tablet loses no open form.
   const isSplit = isWide && Boolean(entityId || entities?.length);
 
@@ -78,7 +73,11 @@ const EntitiesScreen = ({ route, navigation }) => {
         {(isSplit || !entityId) && (
           <View style={isSplit ? styles.listPane : common.fill}>{renderList()}</View>
         )}
-        {(isSplit || entityId) && <View style={common.fill}>{renderBook()}</View>}
+        {entityId && (
+          <View style={common.fill}>
+            <MinuteBook key={entityId} />
+          </View>
+        )}
       </View>
       {modal}
     </Screen>
