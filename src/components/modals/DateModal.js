@@ -1,27 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Calendar } from 'react-native-calendars';
 import { readDate } from '../../../domain/typed.js';
 import { useToday } from '../../hooks/useToday.js';
 import { formatDate } from '../../locales/format.js';
-import { colors } from '../../styles/theme.js';
 import Button from '../basics/Button.js';
-import Icon from '../basics/Icon.js';
 import Field from '../forms/Field.js';
 import Input from '../forms/Input.js';
+import MonthCalendar from '../forms/MonthCalendar.js';
 import Dialog from './Dialog.js';
-
-const CALENDAR_THEME = {
-  dayTextColor: colors.text,
-  monthTextColor: colors.text,
-  textDayFontWeight: '400',
-  textMonthFontWeight: '600',
-  textSectionTitleColor: colors.textSecondary,
-  textDisabledColor: colors.placeholder,
-  todayTextColor: colors.accent,
-  selectedDayBackgroundColor: colors.navy,
-  selectedDayTextColor: colors.onNavy,
-};
 
 /** A date, typed or picked from a calendar that follows the typing. */
 const DateModal = ({ title, value, onChange, onClose }) => {
@@ -55,14 +41,7 @@ const DateModal = ({ title, value, onChange, onClose }) => {
           onSubmitEditing={apply}
         />
       </Field>
-      <Calendar
-        showSixWeeks
-        initialDate={typed.value ?? value ?? today}
-        markedDates={typed.value ? { [typed.value]: { selected: true } } : {}}
-        theme={CALENDAR_THEME}
-        renderArrow={(direction) => <Icon name={`chevron-${direction}`} size={24} />}
-        onDayPress={({ dateString }) => choose(dateString)}
-      />
+      <MonthCalendar value={typed.value ?? value} onChange={choose} />
     </Dialog>
   );
 };
