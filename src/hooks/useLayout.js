@@ -2,11 +2,16 @@ import { useWindowDimensions } from 'react-native';
 import { size, space } from '../styles/theme.js';
 
 export const useLayout = () => {
-  const { width, fontScale } = useWindowDimensions();
-  // Large text leaves as little room as a narrow screen does.
-  const room = width / Math.max(1, fontScale);
-  const isPhone = room < size.phoneBelow;
-  return { isPhone, isWide: room >= size.wideFrom, gutter: isPhone ? space.lg : space.xl };
+  const { width, height, fontScale } = useWindowDimensions();
+  // Large text leaves as little room as a small screen does.
+  const scale = Math.max(1, fontScale);
+  const isPhone = width / scale < size.phoneBelow;
+  return {
+    isPhone,
+    isWide: width / scale >= size.wideFrom,
+    isShort: height / scale < size.shortBelow,
+    gutter: isPhone ? space.lg : space.xl,
+  };
 };
 
 export const usePageStyle = (readable) => ({

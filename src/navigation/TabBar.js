@@ -5,13 +5,15 @@ import Icon from '../components/basics/Icon.js';
 import Text from '../components/basics/Text.js';
 import Touchable from '../components/basics/Touchable.js';
 import { useDeviceState } from '../hooks/useDevice.js';
-import { colors, radius, space } from '../styles/theme.js';
+import { useLayout } from '../hooks/useLayout.js';
+import { colors, radius, size, space } from '../styles/theme.js';
 
 const LARGEST_TEXT_SCALE = 1.3;
 
 const Tab = ({ section, isActive, onPress }) => {
   const { t } = useTranslation();
   const count = useDeviceState((state) => section.selectCount?.(state) ?? 0);
+  const { isShort } = useLayout();
   const label = t(section.title);
   const color = isActive ? colors.onNavy : colors.silver;
 
@@ -20,7 +22,7 @@ const Tab = ({ section, isActive, onPress }) => {
       role="tab"
       aria-selected={isActive}
       aria-label={count > 0 ? t('common.labelled', { label, value: count }) : label}
-      style={styles.tab}
+      style={[styles.tab, isShort && styles.low]}
       onPress={onPress}
     >
       {isActive && <View style={styles.marker} />}
@@ -69,6 +71,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
   },
+  low: { minHeight: size.target, gap: 0, paddingTop: space.xs },
   marker: {
     position: 'absolute',
     top: 0,

@@ -3,7 +3,7 @@ import { colors, radius, size, space } from './theme.js';
 
 const common = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   stack: { gap: space.md },

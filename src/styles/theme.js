@@ -74,6 +74,7 @@ export const size = {
   sidePanel: 340,
   readable: 920,
   phoneBelow: 600,
+  shortBelow: 500,
   wideFrom: 1024,
 };
 

@@ -7,6 +7,7 @@ const Text = ({ variant = 'body', secondary, color, figures, level, style, ...pr
     role={level && 'heading'}
     aria-level={level}
     style={[
+      styles.contained,
       styles[variant],
       { color: color ?? (secondary ? colors.textSecondary : colors.text) },
       figures && styles.figures,
@@ -18,6 +19,8 @@ const Text = ({ variant = 'body', secondary, color, figures, level, style, ...pr
 
 const styles = StyleSheet.create({
   ...type,
+  // Otherwise a browser lets one long word push out of its card.
+  contained: { maxWidth: '100%' },
   figures: { fontVariant: ['tabular-nums'], textAlign: 'right' },
 });
 

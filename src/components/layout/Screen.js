@@ -18,7 +18,7 @@ import SlowCallIndicator from '../sync/SlowCallIndicator.js';
  */
 const Screen = ({ title, subtitle, parent, snapshot, actions, children }) => {
   const { t } = useTranslation();
-  const { isPhone, gutter } = useLayout();
+  const { isPhone, isShort, gutter } = useLayout();
   const { top, left, right } = useSafeAreaInsets();
   const [modal, open] = useModal();
   const goBack = useGoBack(parent);
@@ -28,7 +28,9 @@ const Screen = ({ title, subtitle, parent, snapshot, actions, children }) => {
   return (
     <View style={styles.screen}>
       <View role="banner" style={[styles.header, sides, { paddingTop: top }]}>
-        <View style={[common.row, styles.bar, { paddingHorizontal: gutter }]}>
+        <View
+          style={[common.row, isShort ? styles.lowBar : styles.bar, { paddingHorizontal: gutter }]}
+        >
           {parent && (
             <Button
               label={t('common.back')}
@@ -67,6 +69,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   header: { backgroundColor: colors.navy, borderBottomWidth: 2, borderBottomColor: colors.silver },
   bar: { minHeight: 66, paddingVertical: space.sm },
+  lowBar: { paddingVertical: 2 },
   back: { marginLeft: -space.md, marginRight: -space.xs },
 });
 

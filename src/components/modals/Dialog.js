@@ -32,7 +32,7 @@ const Dialog = ({ title, buttons, bare, onClose, children }) => {
           style={[styles.dialog, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}
         >
           <View style={[common.row, styles.heading, sides]}>
-            <Text variant="title" level={2} style={common.fill}>
+            <Text variant="title" level={2} numberOfLines={3} style={common.fill}>
               {title}
             </Text>
             <Button

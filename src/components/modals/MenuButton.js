@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
 import common from '../../styles/common.js';
 import { colors } from '../../styles/theme.js';
@@ -33,21 +33,23 @@ const MenuButton = ({ title, label, items, variant = 'plain' }) => {
       />
       {isOpen && (
         <Dialog bare title={title} onClose={() => setOpen(false)}>
-          {choices.map((item) => {
-            const color = item.danger ? colors.danger : colors.text;
-            return (
-              <CardRow
-                key={item.label}
-                style={[styles.item, { paddingHorizontal: gutter }]}
-                onPress={() => choose(item)}
-              >
-                <Icon name={item.icon} size={22} color={color} />
-                <Text variant="input" color={color} style={common.fill}>
-                  {item.label}
-                </Text>
-              </CardRow>
-            );
-          })}
+          <ScrollView>
+            {choices.map((item) => {
+              const color = item.danger ? colors.danger : colors.text;
+              return (
+                <CardRow
+                  key={item.label}
+                  style={[styles.item, { paddingHorizontal: gutter }]}
+                  onPress={() => choose(item)}
+                >
+                  <Icon name={item.icon} size={22} color={color} />
+                  <Text variant="input" color={color} style={common.fill}>
+                    {item.label}
+                  </Text>
+                </CardRow>
+              );
+            })}
+          </ScrollView>
         </Dialog>
       )}
     </>

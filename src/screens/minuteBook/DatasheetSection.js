@@ -23,7 +23,7 @@ import { space } from '../../styles/theme.js';
 import EntityModal from '../entities/EntityModal.js';
 import OfficerModal from './OfficerModal.js';
 
-const PARTICULARS = ['incorporatedOn', 'registeredOffice', 'fiscalYearEnd'];
+const PARTICULARS = ['legalName', 'incorporatedOn', 'registeredOffice', 'fiscalYearEnd'];
 
 const byRoleThenName = (a, b) =>
   OFFICER_ROLES.indexOf(a.role) - OFFICER_ROLES.indexOf(b.role) ||

@@ -19,22 +19,27 @@ import EntityModal from '../entities/EntityModal.js';
 const MinuteBookHeading = ({ entity, asOf, canEdit }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isPhone, isWide } = useLayout();
+  const { isPhone, isWide, isShort } = useLayout();
   const { id: entityId, clientId, legalName, status, incorporatedOn } = entity;
   const open = useScreenModal();
   const goBack = useGoBack(['Entities', { clientId }]);
 
   return (
-    <View style={[common.row, styles.heading]}>
+    <View style={[common.row, isShort ? styles.low : styles.heading]}>
       <View style={common.fill}>
         <View style={[common.wrappingRow, styles.titleLine]}>
-          <Text variant={isPhone ? 'title' : 'display'} level={2} style={common.shrink}>
+          <Text
+            variant={isPhone ? 'title' : 'display'}
+            level={2}
+            numberOfLines={isShort ? 1 : 2}
+            style={common.shrink}
+          >
             {legalName}
           </Text>
           {status !== 'active' && <Badge label={fieldText('entities', 'status', status)} />}
           <UnsyncedBadge record={entity} />
         </View>
-        <Text secondary>
+        <Text secondary numberOfLines={isShort ? 1 : 2}>
           {joinFacts(
             entityKindText(entity),
             incorporatedOn &&
@@ -72,6 +77,7 @@ const MinuteBookHeading = ({ entity, asOf, canEdit }) => {
 
 const styles = StyleSheet.create({
   heading: { paddingTop: space.lg, paddingBottom: space.md },
+  low: { paddingTop: space.xs },
   titleLine: { rowGap: 0 },
 });
 

@@ -15,7 +15,7 @@ const NEXT_STATUS = {
   closed: { status: 'open', words: 'rooms.reopen', icon: 'lock-open-outline', variant: 'primary' },
 };
 
-const RoomActions = ({ contents }) => {
+const RoomActions = ({ contents, section }) => {
   const { t } = useTranslation();
   const device = useDevice();
   const open = useScreenModal();
@@ -24,8 +24,12 @@ const RoomActions = ({ contents }) => {
   const { room } = contents;
   const { status, words, icon, variant } = NEXT_STATUS[room.status];
 
+  // A phone's header has room for one of the two, and the other goes in the menu.
+  const [main, second] =
+    isPhone && invite && section === 'participants' ? [invite, add] : [add, invite];
+
   const ownersItems = [
-    isPhone && invite,
+    isPhone && second,
     { label: t('rooms.edit'), icon: 'pencil-outline', onPress: () => open(RoomModal, { room }) },
     {
       label: t('rooms.record.title'),
@@ -49,8 +53,8 @@ const RoomActions = ({ contents }) => {
 
   return (
     <>
-      {invite && !isPhone && <Button {...invite} variant="header" />}
-      {add && <Button {...add} iconOnly="phone" variant="headerPrimary" />}
+      {second && !isPhone && <Button {...second} variant="header" />}
+      {main && <Button {...main} iconOnly="phone" variant="headerPrimary" />}
       <MenuButton
         title={room.name}
         label={t('common.actionsFor', { name: room.name })}

@@ -45,7 +45,7 @@ const RoomScreen = ({ route: { params }, navigation }) => {
       subtitle={joinFacts(room.clientName ?? room.firmName, standingText(room))}
       parent={['Rooms']}
       snapshot={snapshot}
-      actions={<RoomActions contents={contents} />}
+      actions={<RoomActions contents={contents} section={section} />}
     >
       <View style={[styles.top, { paddingHorizontal: gutter }]}>
         {!isOpen(room) && (

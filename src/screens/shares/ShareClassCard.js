@@ -49,7 +49,7 @@ const ShareClassCard = ({ standing, capTable, entries, holders, canEdit }) => {
   );
   const columns = [
     { title: t('shares.holder'), flex: 4, cell: holderCell },
-    { title: t('shares.shares'), flex: 1.8, figures: true, cell: (row) => formatCount(row.shares) },
+    { title: t('shares.shares'), flex: 2.2, figures: true, cell: (row) => formatCount(row.shares) },
     {
       title: t('shares.ofClass'),
       figures: true,

@@ -10,10 +10,10 @@ const Person = ({ person }) => {
   const { t } = useTranslation();
   return (
     <View style={styles.person}>
-      <Text variant="label" style={styles.part}>
+      <Text variant="label" numberOfLines={3}>
         {person.name}
       </Text>
-      <Text variant="caption" secondary style={styles.part}>
+      <Text variant="caption" secondary numberOfLines={2}>
         {joinFacts(
           person.party !== person.name && partyText(person),
           person.isRemoved && t('rooms.activity.removed'),
@@ -31,7 +31,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: space.sm,
   },
-  part: { maxWidth: '100%' },
 });
 
 export default Person;
