@@ -3,6 +3,7 @@ import { createBackendClient } from './backendClient.js';
 import { createSession } from './sessionService.js';
 import { createStorage } from './storage.js';
 import { createFileCache } from './sync/fileCache.js';
+import { SCRATCH_FOLDER } from './sync/folders.js';
 import { createPush } from './sync/pushService.js';
 import { createQueue } from './sync/queueService.js';
 import { createSnapshots } from './sync/snapshotService.js';
@@ -22,7 +23,9 @@ export const createDevice = ({ serverUrl, adapters }) => {
 };
 
 /** Reads what the last run left. No screen shows before this, and it needs no network. */
-export const startDevice = async ({ store, storage, session }) => {
+export const startDevice = async ({ store, storage, session, adapters }) => {
+  // An app that was killed may have left a file that it was not to keep.
+  await adapters.files.removeFolder(SCRATCH_FOLDER);
   await storage.load();
   await session.endIfIdle();
   store.setState({ loaded: true });
