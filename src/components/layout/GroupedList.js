@@ -1,24 +1,28 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import common from '../../styles/common.js';
 import { space } from '../../styles/theme.js';
 import Text from '../basics/Text.js';
 import List from './List.js';
 
-/** A List under headings. Each of `groups` is `{name, title, items, footer}`; an empty one is left out. */
+/** A List under headings. Each of `groups` is `{name, title, action, items, footer}`; an empty one is left out. */
 const GroupedList = ({ groups, renderItem, ...props }) => {
   const rows = groups
     .filter(({ items }) => items.length > 0)
-    .flatMap(({ name, title, items, footer }, position) => [
-      { id: name, title, isFirst: position === 0 },
+    .flatMap(({ name, title, action, items, footer }, position) => [
+      { id: name, title, action, isFirst: position === 0 },
       ...items.map((item, index) => ({ id: `${name} ${index}`, item })),
       ...(footer ? [{ id: `${name} footer`, footer }] : []),
     ]);
 
-  const renderRow = ({ item, footer, title, isFirst }) => {
+  const renderRow = ({ item, footer, title, action, isFirst }) => {
     if (!title) return footer ?? renderItem(item);
     return (
-      <Text variant="label" secondary level={2} style={!isFirst && styles.later}>
-        {title}
-      </Text>
+      <View style={[common.row, !isFirst && !action && styles.later]}>
+        <Text variant="label" secondary level={2} style={common.shrink}>
+          {title}
+        </Text>
+        {action}
+      </View>
     );
   };
 
