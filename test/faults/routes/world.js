@@ -25,6 +25,12 @@ const createCallers = async (backend, { firm, desktop, room }) => {
     await firm.grant(member, firm.client, 'edit');
     return member;
   };
+  // A first visit is audited, and must not be taken for a write by a request that was refused.
+  const joined = async (name, role) => {
+    const participant = await room.admit(name, role);
+    await participant.api.get(room.path);
+    return participant;
+  };
   const disabled = await withEditAccess('Dana Disabled');
   await firm.run(updateMember, disabled.id, { disabled: true });
   const removed = await room.admit('Remy Removed', 'editor');
@@ -40,8 +46,8 @@ const createCallers = async (backend, { firm, desktop, room }) => {
     reader: firm.reader,
     unassigned: await firm.addMember('Una Signed'),
     disabled,
-    editor: await room.admit('Eddie Editor', 'editor'),
-    viewer: await room.admit('Vi Viewer', 'viewer'),
+    editor: await joined('Eddie Editor', 'editor'),
+    viewer: await joined('Vi Viewer', 'viewer'),
     removed,
     ...(await portalOf(backend, firm)),
     key: { token: desktop.key },
