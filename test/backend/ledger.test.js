@@ -120,3 +120,19 @@ test('two devices can both add the holder that stands for an entity', async () =
   const parent = await add.entity('Parent Ltd.');
   assert.deepEqual(await add.holderFor(parent), await add.holderFor(parent));
 });
+
+test('a deleted entity gets no shares, by a new entry or by the voiding of its sale', async () => {
+  const common = await add.shareClass(await add.entity());
+  const parent = await add.entity('Former Parent Ltd.');
+  const holder = await add.holderFor(parent);
+  await add.issue(common, holder, 100);
+  const sale = await add.transfer(common, holder, await add.person('Buyer'), 100);
+  await attorney.api.delete(`/entities/${parent.id}?baseVersion=1`);
+
+  const refused = /409 wrong_state: Former Parent Ltd. was deleted/;
+  await assert.rejects(add.issue(common, holder, 1), refused);
+  await assert.rejects(
+    attorney.api.post(`/share-transactions/${sale.id}/void`, { reason: 'Error' }),
+    refused,
+  );
+});

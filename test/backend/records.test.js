@@ -176,6 +176,7 @@ test('every snapshot is 304 to fetch(), which sends "no-cache" along with its ta
     '/clients',
     `/clients/${firm.client.id}/structure`,
     `/entities/${id}/minute-book`,
+    '/deadlines',
     '/workflow-steps',
     '/rooms',
   ]) {

@@ -1,4 +1,4 @@
-import { invalid, notFound } from '../../../domain/refusal.js';
+import { invalid, notFound, Refusal } from '../../../domain/refusal.js';
 import { checkLedger, checkVoiding, voidSchema } from '../../../domain/shares/ledger.js';
 import { parse } from '../../../domain/validation.js';
 import { firstRow } from '../../config/database.js';
@@ -35,10 +35,24 @@ const checkHolders = async (tx, actor, entry) => {
   }
 };
 
+// An entity can be deleted while it holds nothing, and then an entry made offline arrives.
+const checkMayHold = async ({ db }, holderId) => {
+  const gone = await firstRow(
+    db,
+    `SELECT h.holder_name AS name FROM holders h JOIN entities e ON e.id = h.holder_entity_id
+     WHERE h.id = $1 AND e.deleted_at IS NOT NULL`,
+    [holderId],
+  );
+  if (!gone) return;
+  const advice = 'Ask your administrator to restore it.';
+  throw new Refusal('wrong_state', `${gone.name} was deleted, so it cannot hold shares. ${advice}`);
+};
+
 export const recordEntry = async (tx, actor, input, baseVersion) => {
   const entry = await prepareRecord(tx, actor, 'shareTransactions', input);
   const ledger = await openLedger(tx, actor, entry, baseVersion);
   await checkHolders(tx, actor, entry);
+  await checkMayHold(tx, entry.toHolderId);
   checkLedger([...ledger, entry]);
 
   const { sequence } = await firstRow(
@@ -55,6 +69,7 @@ export const voidEntry = async (tx, actor, { id, baseVersion }, input) => {
   const { reason } = parse(voidSchema, input);
   const ledger = await openLedger(tx, actor, entry, baseVersion);
   checkVoiding(ledger, entry);
+  await checkMayHold(tx, entry.fromHolderId);
 
   await updateRow(tx, actor, 'shareTransactions', entry, 'void', { voidReason: reason });
   return closeLedger(tx, actor, entry);
