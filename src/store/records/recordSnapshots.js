@@ -19,11 +19,17 @@ const hasAccess = (state, clientId) => {
   return !list || indexClients(list).has(clientId);
 };
 
+/** Moves when the user gains or loses a client, even in exchange for another. */
+export const accessMark = memoize(({ clients }) =>
+  clients.reduce((sum, { id }) => sum + parseInt(id.slice(0, 8), 16), 0),
+);
+
 // Every write raises its client's revision, so one request tells which snapshots may be stale.
+// Links to other clients' entities come and go with access to them.
 const clientStamp = (state, clientId) => {
   const list = storedSnapshot(state, 'clients');
   const client = list && indexClients(list).get(clientId);
-  return client && [client.revision, client.level, list.clients.length].join();
+  return client && [client.revision, client.level, accessMark(list)].join();
 };
 
 const clientOfBook = (state, entityId) => storedSnapshot(state, 'minuteBook', entityId)?.clientId;
