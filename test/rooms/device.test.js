@@ -10,7 +10,7 @@ import {
   uploadRoomVersion,
 } from '../../src/services/rooms/roomCommands.js';
 import { openRoomFile } from '../../src/services/rooms/roomFiles.js';
-import { CACHE_FOLDER } from '../../src/services/sync/folders.js';
+import { CACHE_FOLDER, SCRATCH_FOLDER } from '../../src/services/sync/folders.js';
 import { startBackend } from '../support/backend.js';
 import { NO_NETWORK, pickedPdf, startTablet } from '../support/device.js';
 import { makePdf } from '../support/files.js';
@@ -89,6 +89,9 @@ test('an outsider’s device keeps no file', async () => {
   tablet.network = NO_NETWORK;
   assert.equal(await cachedFiles(), 0);
   await assert.rejects(read(), { code: 'offline' });
+
+  await tablet.restart();
+  assert.deepEqual(await tablet.device.adapters.files.list(SCRATCH_FOLDER), []);
 });
 
 test('a cached file does not open once the room has expired, and goes, even offline', async (t) => {
