@@ -79,6 +79,10 @@ test('acceptance 9: from invitation to closing record, the owner sees a viewerâ€
   await expectAccessible(page);
   await button(page, 'Add').click();
   await expect(shown(page, '1.2 Teaser')).toBeVisible();
+  await button(page, 'Rename â€œGeneralâ€').click();
+  await field(page, 'Name').fill('Contracts');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: '1 Contracts' })).toBeVisible();
 
   const guestPage = await browser.newPage();
   await guestPage.goto(linkIn(backend.mail.inbox.find(({ to }) => to === guest.email)));
@@ -118,8 +122,8 @@ test('acceptance 9: from invitation to closing record, the owner sees a viewerâ€
   expect(Object.keys(unzipSync(await readFile(await download.path())))).toEqual([
     'index.csv',
     'log.csv',
-    '1 General/1.1 Port lease v1.pdf',
-    '1 General/1.2 Teaser v1.pdf',
+    '1 Contracts/1.1 Port lease v1.pdf',
+    '1 Contracts/1.2 Teaser v1.pdf',
     'SHA256SUMS',
   ]);
 });

@@ -4,23 +4,43 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { groupBy } from '../../../../domain/lists.js';
 import { haystackOf, holdsTerms, MAX_QUERY_LENGTH } from '../../../../domain/search/terms.js';
+import Button from '../../../components/basics/Button.js';
 import SearchField from '../../../components/forms/SearchField.js';
 import EmptyState from '../../../components/layout/EmptyState.js';
 import GroupedList from '../../../components/layout/GroupedList.js';
 import DocumentHit from '../../../components/search/DocumentHit.js';
 import SearchResults from '../../../components/search/SearchResults.js';
 import { useLayout } from '../../../hooks/useLayout.js';
+import { useScreenModal } from '../../../hooks/useModal.js';
 import { useSearch } from '../../../hooks/useSearch.js';
 import { space } from '../../../styles/theme.js';
 import { numbered } from '../roomText.js';
 import { useRoomActions } from '../useRoomActions.js';
+import FolderModal from './FolderModal.js';
 import RoomDocumentCard from './RoomDocumentCard.js';
+
+const RenameButton = ({ room, folder }) => {
+  const { t } = useTranslation();
+  const open = useScreenModal();
+  return (
+    <Button
+      label={t('rooms.documents.renameFolder', { folder })}
+      icon="pencil-outline"
+      iconOnly
+      variant="plain"
+      onPress={() => open(FolderModal, { room, folder })}
+    />
+  );
+};
 
 const Folders = ({ contents, onOpen }) => (
   <GroupedList
     groups={[...groupBy(contents.documents, ({ folder }) => folder)].map(([name, items]) => ({
       name: items[0].id,
       title: numbered(items[0].folderNumber, name),
+      action: contents.room.isOwner && items[0].version > 0 && (
+        <RenameButton room={contents.room} folder={name} />
+      ),
       items,
     }))}
     renderItem={(document) => (
