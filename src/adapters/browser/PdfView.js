@@ -75,15 +75,12 @@ const PdfView = ({ uri, label, password, zoom, jump, onLoad, onPageChange, onErr
   }, [shown, jump]);
 
   return (
-    <fieldset disabled role="presentation" style={UNBOXED}>
-      <div ref={container} style={SCROLLER} role="document" aria-label={label} tabIndex={0}>
-        <div className="pdfViewer" />
-      </div>
-    </fieldset>
+    <div ref={container} style={SCROLLER} role="document" aria-label={label} tabIndex={0}>
+      <div className="pdfViewer" />
+    </div>
   );
 };
 
-const UNBOXED = { display: 'contents' };
 const SCROLLER = { position: 'absolute', inset: 0, overflow: 'auto' };
 
 export default PdfView;

@@ -20,12 +20,12 @@ const load = async () => {
   const { EventBus, PDFViewer } = await import(/* @metro-ignore */ `${BASE}pdf_viewer.mjs`);
 
   return {
-    // Some filled-in values show only as form controls, which PdfView disables.
+    // Forms and annotations are drawn, and nothing in a document is live.
     createViewer: (container) =>
       new PDFViewer({
         container,
         eventBus: new EventBus(),
-        annotationMode: pdfjs.AnnotationMode.ENABLE_FORMS,
+        annotationMode: pdfjs.AnnotationMode.ENABLE,
         annotationEditorMode: pdfjs.AnnotationEditorType.DISABLE,
         enableAutoLinking: false,
       }),
