@@ -93,7 +93,7 @@ export const OPERATIONS = [
     body: z.strictObject({
       authorName: requiredText(),
       text: requiredText(MAX_TEXT_LENGTH),
-      at: moment.pipe(z.coerce.date()).optional(),
+      at: moment.pipe(z.coerce.date().min(0, 'Use a time after 1970')).optional(),
     }),
     ...actingOn(steps, putComment),
   },
