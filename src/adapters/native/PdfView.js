@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { MAX_ZOOM, MIN_ZOOM } from '../../config/viewer.js';
@@ -6,8 +6,13 @@ import { MAX_ZOOM, MIN_ZOOM } from '../../config/viewer.js';
 const PdfView = ({ uri, label, password, zoom, jump, onLoad, onPageChange, onError }) => {
   const pdf = useRef(null);
   const isLoaded = useRef(false);
+  const [shownPage, setShownPage] = useState(jump.page);
+  const [opening, setOpening] = useState({ zoom, page: jump.page });
 
-  // The `page` prop alone would ignore a second jump to the same page.
+  // A change to any prop makes the library read the file again and go to `page`. So that prop moves
+  // only with the zoom, to where the reader is, and jumps go by command.
+  if (opening.zoom !== zoom) setOpening({ zoom, page: shownPage });
+
   useEffect(() => {
     if (isLoaded.current) pdf.current.setPage(jump.page);
   }, [jump]);
@@ -18,7 +23,7 @@ const PdfView = ({ uri, label, password, zoom, jump, onLoad, onPageChange, onErr
       source={{ uri }}
       accessibilityLabel={label}
       password={password}
-      page={jump.page}
+      page={opening.page}
       scale={zoom}
       minScale={MIN_ZOOM}
       maxScale={MAX_ZOOM}
@@ -29,7 +34,10 @@ const PdfView = ({ uri, label, password, zoom, jump, onLoad, onPageChange, onErr
         isLoaded.current = true;
         onLoad(pageCount);
       }}
-      onPageChanged={(page) => onPageChange(page)}
+      onPageChanged={(page) => {
+        setShownPage(page);
+        onPageChange(page);
+      }}
       onError={({ message }) => onError({ needsPassword: /password/i.test(message) })}
     />
   );

@@ -1,17 +1,19 @@
-import { getApps } from '@react-native-firebase/app';
-import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
+import { TurboModuleRegistry } from 'react-native';
 
 // A message can quote a name or a clause, so a report is only our code and the stack's frames.
 const withoutContent = (code, error) => {
-  const frames = error?.stack?.match(/^ +at .*:\d+:\d+\)?$/gm) ?? [];
+  const frames = error?.stack?.replace(error.message, '').match(/^ +at .*:\d+:\d+\)?$/gm) ?? [];
   const report = new Error(code);
   if (frames.length > 0) report.stack = [`Error: ${code}`, ...frames].join('\n');
   return report;
 };
 
 export const createCrashReporter = () => {
-  if (__DEV__ || getApps().length === 0) return { report: () => {} };
+  const hasFirebase = Boolean(TurboModuleRegistry.get('NativeRNFBTurboCrashlytics'));
+  if (__DEV__ || !hasFirebase) return { report: () => {} };
 
+  // Not an import, which would throw in a build without Firebase.
+  const { getCrashlytics, recordError } = require('@react-native-firebase/crashlytics');
   const crashlytics = getCrashlytics();
   const report = (code, error) => recordError(crashlytics, withoutContent(code, error), code);
 

@@ -1,11 +1,19 @@
 import { getRandomBytesAsync } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { prepareFolder } from './files.js';
+import { files, prepareFolder } from './files.js';
 import { secrets } from './secrets.js';
 
+const FOLDER = 'database';
+const FILE_NAME = 'muniment.db';
 const KEY_NAME = 'database-key';
 
-const createKey = async () => {
+// A key without its database is one that iOS kept from before a reinstall, and a database without
+// its key can never be read again. Either way both start afresh. A locked keychain throws instead.
+const obtainKey = async () => {
+  const kept = await secrets.get(KEY_NAME);
+  if (kept && (await files.exists(`${FOLDER}/${FILE_NAME}`))) return kept;
+
+  await files.removeFolder(FOLDER);
   const bytes = await getRandomBytesAsync(32);
   const key = Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
   await secrets.set(KEY_NAME, key);
@@ -13,10 +21,18 @@ const createKey = async () => {
 };
 
 const connect = async () => {
-  const key = (await secrets.get(KEY_NAME)) ?? (await createKey());
-  const db = await openDatabaseAsync('muniment.db', {}, await prepareFolder('database'));
+  const key = await obtainKey();
+  const db = await openDatabaseAsync(
+    FILE_NAME,
+    { useNewConnection: true },
+    await prepareFolder(FOLDER),
+  );
+  await db.execAsync(`PRAGMA key = "x'${key}'"`);
+  // Plain SQLite ignores the key without a word.
+  if (!(await db.getFirstAsync('PRAGMA cipher_version'))) {
+    throw new Error('This build lacks SQLCipher');
+  }
   await db.execAsync(`
-    PRAGMA key = "x'${key}'";
     PRAGMA synchronous = FULL;
     CREATE TABLE IF NOT EXISTS entries (
       place TEXT NOT NULL, key TEXT NOT NULL, value TEXT NOT NULL, PRIMARY KEY (place, key)

@@ -12,12 +12,10 @@ import {
 const ROOT = `${DocumentDirectoryPath}/muniment`;
 
 // iOS only. On Android the app's configuration turns backups off.
-const PRIVATE = {
-  NSURLIsExcludedFromBackupKey: true,
-  NSFileProtectionKey: 'NSFileProtectionCompleteUnlessOpen',
-};
+const LOCKED_WITH_DEVICE = { NSFileProtectionKey: 'NSFileProtectionCompleteUnlessOpen' };
+const PRIVATE = { ...LOCKED_WITH_DEVICE, NSURLIsExcludedFromBackupKey: true };
 
-export const absolutePath = (path) => `${ROOT}/${path}`;
+const absolutePath = (path) => `${ROOT}/${path}`;
 
 export const prepareFolder = async (folder) => {
   await mkdir(absolutePath(folder), PRIVATE);
@@ -38,16 +36,20 @@ export const preparePath = async (path) => {
 export const fileUri = (path) =>
   `file://${absolutePath(path).split('/').map(encodeURIComponent).join('/')}`;
 
+// A file that is moved keeps the protection it was made with, and not its new folder's.
+const moveTo = async (source, path) =>
+  moveFile(source, await preparePath(path), LOCKED_WITH_DEVICE);
+
 /** Takes a file that another library left in the system's cache into a folder that we wipe. */
 export const moveIn = async (uri, path) => {
-  await moveFile(decodeURIComponent(uri), await preparePath(path));
+  await moveTo(decodeURIComponent(uri), path);
   return path;
 };
 
 export const files = {
   copyIn: async (source, path) => copyFile(absolutePath(source), await preparePath(path)),
 
-  move: async (from, to) => moveFile(absolutePath(from), await preparePath(to)),
+  move: (from, to) => moveTo(absolutePath(from), to),
 
   readText: (path) => readFile(absolutePath(path), 'utf8'),
 

@@ -25,22 +25,22 @@ const lifecycle = {
   onInput: (listener) => unsubscriber(Keyboard.addListener('keyboardDidHide', () => listener())),
 };
 
-const createNetwork = (serverUrl) => {
-  // Left alone, NetInfo asks Google whether there is a network.
-  configure({
-    reachabilityUrl: `${serverUrl}/health`,
-    reachabilityTest: async ({ status }) => status === 200,
-  });
-  return { subscribe: (listener) => addEventListener(({ isConnected }) => listener(isConnected)) };
+const createNetwork = () => {
+  // Left alone, NetInfo keeps asking Google whether there is a network. Sync finds out by itself.
+  configure({ reachabilityShouldRun: () => false });
+  // Null means not known yet.
+  return {
+    subscribe: (listener) => addEventListener(({ isConnected }) => listener(isConnected ?? true)),
+  };
 };
 
-export const createNativeAdapters = (serverUrl) => ({
+export const createNativeAdapters = () => ({
   database,
   secrets,
   files,
   transport,
   instances: createSingleInstance(),
-  network: createNetwork(serverUrl),
+  network: createNetwork(),
   lifecycle,
   sharing,
   mail,
