@@ -109,3 +109,19 @@ test('each call reports the time since the last touch, which background sync doe
   await tablet.device.session.touch();
   assert.equal(await reportedHours(), 0);
 });
+
+test('a link to another client’s entity goes with access, even as a third client is gained', async () => {
+  const other = await firm.addClient('Birch Group');
+  const parent = await other.add.entity('Parent Ltd.');
+  const holder = await firm.add.holderFor({ ...parent, clientId: firm.client.id });
+  await firm.add.issue(await firm.add.shareClass(entity), holder, 1);
+  const syncedLink = async () => {
+    await tablet.sync();
+    return tablet.snapshot('minuteBook', entity).holders[0].holderEntityId;
+  };
+  assert.equal(await syncedLink(), parent.id);
+
+  await firm.grant(firm.attorney, other, null);
+  await firm.addClient('Cedar Group');
+  assert.equal(await syncedLink(), null);
+});

@@ -1,13 +1,12 @@
 import { indexById } from '../../../domain/lists.js';
 import { snapshotKey, storedSnapshot } from '../copies.js';
 import { memoize } from '../memoize.js';
-import { RECORD_SNAPSHOTS } from './recordSnapshots.js';
+import { accessMark, RECORD_SNAPSHOTS } from './recordSnapshots.js';
 
-// Revisions only rise, so any write moves their sum. Gaining or losing a client moves the ids' sum.
-const fingerprintOf = memoize(({ clients }) => {
-  const sum = (valueOf) => clients.reduce((total, client) => total + valueOf(client), 0);
-  return [sum(({ revision }) => revision), sum(({ id }) => parseInt(id.slice(0, 8), 16))].join();
-});
+// Revisions only rise, so any write moves their sum.
+const revisionsOf = memoize(({ clients }) =>
+  clients.reduce((sum, { revision }) => sum + revision, 0),
+);
 
 export const DEADLINE_SNAPSHOTS = {
   deadlines: {
@@ -19,7 +18,9 @@ export const DEADLINE_SNAPSHOTS = {
     stamp: (state) => {
       const list = storedSnapshot(state, 'clients');
       const checkedAt = state.copies.get(snapshotKey('clients'))?.checkedAt;
-      return list && `${fingerprintOf(list)} ${new Date(checkedAt).toDateString()}`;
+      return (
+        list && [revisionsOf(list), accessMark(list), new Date(checkedAt).toDateString()].join()
+      );
     },
   },
 };
