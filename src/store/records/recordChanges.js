@@ -32,10 +32,8 @@ const serversSide = (collection, { entries = [], holders = [], ...record }) => [
   ...holders.map((holder) => put('holders', holder)),
 ];
 
-const conflicted = ({ collection }, current) => serversSide(collection, current);
-
 const returnsRecord = {
-  conflicted,
+  conflicted: ({ collection }, current) => serversSide(collection, current),
   confirmed: ({ collection }, reply) => [put(collection, reply)],
   version: (reply) => reply.version,
 };
@@ -82,7 +80,7 @@ export const RECORD_CHANGES = {
   },
 
   deleteRecord: {
-    conflicted,
+    ...returnsRecord,
     request: (change) => ({
       method: 'DELETE',
       path: `${recordPath(change)}?baseVersion=${change.baseVersion}`,
