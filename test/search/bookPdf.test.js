@@ -4,6 +4,7 @@ import { after, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { degrees, PDFBool, PDFDocument, PDFName, PDFString } from '@cantoo/pdf-lib';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { drawFilledFields } from '../../backend/services/pdf/annotations.js';
 import { drawUpright } from '../../backend/services/pdf/upright.js';
 import { startBackend } from '../support/backend.js';
 import { makeDocx, makeImage, makePdf, withoutLibreOffice } from '../support/files.js';
@@ -177,6 +178,19 @@ test('a form keeps its entries, a blank page its place, and a hidden layer stays
     layers.map(([, { name, visible }]) => [name, visible]),
     [['Notes', false]],
   );
+});
+
+test('a form’s box that is lower than its type grows, so that the entry is not cut off', async () => {
+  const pdf = await PDFDocument.create();
+  const field = pdf.getForm().createTextField('price');
+  field.addToPage(pdf.addPage(), { x: 50, y: 500, width: 300, height: 4, borderWidth: 0 });
+  field.setFontSize(14);
+  field.setText('1,750,000');
+  await drawFilledFields(pdf);
+
+  const { y, height } = field.acroField.getWidgets()[0].getRectangle();
+  assert.ok(height > 14);
+  assert.equal(Math.round(y + height / 2), 502);
 });
 
 test('a document that cannot be included gets a page that says why', async () => {

@@ -112,3 +112,10 @@ test('discarding the holder made for an entity spares the changes to that entity
     ['entities'],
   );
 });
+
+test('an edit behind my own deletion is refused, and is no conflict with myself', async () => {
+  await deleteRecord(tablet.device, 'entities', entity);
+  await updateRecord(tablet.device, 'entities', entity, { legalName: 'Too late' });
+  await tablet.sync();
+  assert.equal(tablet.pending()[0].refusal.code, 'not_found');
+});

@@ -13,6 +13,19 @@ import { EAST_ASIAN } from './lettering.js';
 
 const entryOf = (dictionary, key) => dictionary?.lookup(PDFName.of(key));
 
+const FIELD_PADDING = 2;
+
+// A box lower than its type would cut the entry off, and some are too low for any type at all.
+const growToFit = ({ acroField }, font) => {
+  for (const widget of acroField.getWidgets()) {
+    const style = widget.getDefaultAppearance() ?? acroField.getDefaultAppearance();
+    const size = Number(style?.match(/([\d.]+)\s+Tf/)?.[1] ?? 0);
+    const box = widget.getRectangle();
+    const height = Math.max(box.height, font.heightAtSize(size) + FIELD_PADDING);
+    widget.setRectangle({ ...box, y: box.y - (height - box.height) / 2, height });
+  }
+};
+
 /** A form may leave the drawing of its filled fields to the reader. This draws them. */
 export const drawFilledFields = async (pdf) => {
   const form = pdf.catalog.AcroForm();
@@ -29,7 +42,10 @@ export const drawFilledFields = async (pdf) => {
     field instanceof PDFDropdown ? field.getSelected() : field.getText(),
   );
   const font = await embedFont(pdf, EAST_ASIAN.test(entries.join()) ? 'eastAsian' : 'sans');
-  for (const field of fields) field.defaultUpdateAppearances(font);
+  for (const field of fields) {
+    growToFit(field, font);
+    field.defaultUpdateAppearances(font);
+  }
   await font.embed();
 };
 
