@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { addDays, todayIn } from '../../domain/dates.js';
 import { signOut } from '../../src/services/accountService.js';
-import { changeRole, removeMember } from '../../src/services/rooms/ownerCommands.js';
+import { changeRole, removeMember, updateRoom } from '../../src/services/rooms/ownerCommands.js';
 import {
   addDocuments,
   createRoom,
@@ -226,4 +226,16 @@ test('a view made offline keeps the title that was read', async () => {
   const latecomer = await room.admit('Vi', 'viewer', 'A');
   await latecomer.api.post(`${room.path}/events`, { documentId: document.id, action: 'view', at });
   assert.equal((await room.list('events', latecomer))[0].title, 'Expired lease');
+});
+
+test('a room form does not overwrite a change that synced in while it was open, until saved again', async () => {
+  const room = await openRoom(firm);
+  const { tablet, seen } = await tabletIn(room, owner);
+  await owner.api.patch(room.path, { name: 'From the desk' });
+  await tablet.sync();
+
+  const save = () => updateRoom(tablet.device, seen, { name: 'From the tablet' });
+  await assert.rejects(save(), { code: 'version_conflict' });
+  await save();
+  assert.equal((await owner.api.get(room.path)).name, 'From the tablet');
 });

@@ -1,7 +1,7 @@
 import { checkExpiry } from '../../../domain/rooms/access.js';
 import { documentChangesSchema, roomChangesSchema } from '../../../domain/rooms/schemas.js';
 import { parse } from '../../../domain/validation.js';
-import { storedSnapshot } from '../../store/copies.js';
+import { versionToSend } from '../../store/queueSelectors.js';
 
 // These go straight to the server, and fail when offline: a bidder must not look shut out while
 // the change still waits on the owner's device.
@@ -14,10 +14,18 @@ const send = async ({ session, snapshots }, roomId, method, path, body) => {
   }
 };
 
-// A conflict refreshes the copy, so saving the form again is "Keep mine".
-const versionNow = ({ store }, roomId, collection, record) =>
-  storedSnapshot(store.getState(), 'room', roomId)?.[collection].find(({ id }) => id === record.id)
-    ?.version;
+// By the record that a form opened with. Saving again after a conflict is "Keep mine".
+const versionsReported = new WeakMap();
+
+const onVersionSeen = async ({ store }, record, write) => {
+  const baseVersion = versionsReported.get(record) ?? record.version;
+  try {
+    await write(versionToSend(store.getState(), { guardId: record.id, baseVersion }));
+  } catch (error) {
+    if (error.current) versionsReported.set(record, error.current.version);
+    throw error;
+  }
+};
 
 const changed = (schema, record, input) =>
   Object.fromEntries(
@@ -29,8 +37,9 @@ const changed = (schema, record, input) =>
 export const updateRoom = async (device, room, input) => {
   const changes = changed(roomChangesSchema, room, input);
   if (changes.expiresOn) checkExpiry({ ...room, ...changes }, device.adapters.now());
-  const baseVersion = versionNow(device, room.id, 'rooms', room);
-  await send(device, room.id, 'PATCH', '', { ...changes, baseVersion });
+  await onVersionSeen(device, room, (baseVersion) =>
+    send(device, room.id, 'PATCH', '', { ...changes, baseVersion }),
+  );
 };
 
 export const changeRole = (device, { id, roomId, version }, role) =>
@@ -40,10 +49,12 @@ export const removeMember = (device, { id, roomId }) =>
   send(device, roomId, 'DELETE', `/members/${id}`);
 
 const sendForDocument = (device, document, method, action, body) =>
-  send(device, document.roomId, method, `/documents/${document.id}${action}`, {
-    ...body,
-    baseVersion: versionNow(device, document.roomId, 'roomDocuments', document),
-  });
+  onVersionSeen(device, document, (baseVersion) =>
+    send(device, document.roomId, method, `/documents/${document.id}${action}`, {
+      ...body,
+      baseVersion,
+    }),
+  );
 
 export const updateDocument = async (device, document, input) =>
   sendForDocument(device, document, 'PATCH', '', changed(documentChangesSchema, document, input));
