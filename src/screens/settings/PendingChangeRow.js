@@ -31,8 +31,10 @@ const PendingChangeRow = ({ change }) => {
   const { t } = useTranslation();
   const { queue, sync, store } = useDevice();
   const [modal, open] = useModal();
+  const online = useDeviceState((state) => state.online);
   const sending = useDeviceState((state) => state.sending?.id === change.id && state.sending);
   const [retry, isRetrying] = useAction(() => queue.retry(change).then(sync.records));
+  const canRetry = change.status === 'refused' || (change.status === 'queued' && online);
   const title = changeText(change);
   const details = editedFields(t, change) || change.payload.comment;
 
@@ -65,9 +67,7 @@ const PendingChangeRow = ({ change }) => {
           {change.status === 'conflict' && (
             <Button label={t('sync.review')} onPress={() => open(ConflictModal, { change })} />
           )}
-          {['queued', 'refused'].includes(change.status) && (
-            <Button label={t('sync.retry')} busy={isRetrying} onPress={retry} />
-          )}
+          {canRetry && <Button label={t('sync.retry')} busy={isRetrying} onPress={retry} />}
           {!CHANGE_TYPES[change.type].permanent && (
             <Button label={t('common.discard')} variant="plain" onPress={askToDiscard} />
           )}
