@@ -17,6 +17,11 @@
       #root {
         display: flex;
       }
+      /* This blue stands out on both white and navy. */
+      :where(:focus-visible) {
+        outline: 3px solid #3b82f6;
+        outline-offset: -2px;
+      }
       /* LaunchScreen's twin, shown until the bundle has loaded. */
       #launch {
         flex: 1;

@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     minHeight: size.target,
     borderBottomWidth: 3,
     borderBottomColor: 'transparent',
+    outlineOffset: space.xs,
   },
   stacked: { flex: 1, flexDirection: 'column-reverse', gap: 2, paddingVertical: space.xs },
   active: { borderBottomColor: colors.navy },

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout.js';
-import { useCountAsOpenDialog } from '../../hooks/useOpenDialogs.js';
+import { useIsCoveredDialog } from '../../hooks/useOpenDialogs.js';
 import common from '../../styles/common.js';
 import { colors, radius, shadow, size, space } from '../../styles/theme.js';
 import Button from '../basics/Button.js';
@@ -12,13 +12,14 @@ import Text from '../basics/Text.js';
 const Dialog = ({ title, buttons, bare, onClose, children }) => {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  useCountAsOpenDialog();
+  const isCovered = useIsCoveredDialog();
   const sides = { paddingHorizontal: useLayout().gutter };
 
   return (
     <Modal
       transparent
       aria-label={title}
+      aria-hidden={isCovered}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useDeviceState } from '../../hooks/useDevice.js';
-import { useOpenDialogs } from '../../hooks/useOpenDialogs.js';
+import { useIsDialogOpen } from '../../hooks/useOpenDialogs.js';
 import { selectSetAside } from '../../store/queueSelectors.js';
 import ConflictModal from './ConflictModal.js';
 
 /** Opens each conflict's sheet once, unasked. One that is put off waits in Settings. */
 const ConflictWatcher = () => {
   const conflicts = useDeviceState(selectSetAside).filter(({ status }) => status === 'conflict');
-  const isBusy = useOpenDialogs() > 0;
+  const isBusy = useIsDialogOpen();
   const [{ shownId, seenIds }, setShown] = useState({ shownId: null, seenIds: [] });
 
   const shown = conflicts.find(({ id }) => id === shownId);

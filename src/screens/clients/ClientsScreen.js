@@ -9,7 +9,7 @@ import Screen from '../../components/layout/Screen.js';
 import SearchResults from '../../components/search/SearchResults.js';
 import Unavailable from '../../components/sync/Unavailable.js';
 import { useUser } from '../../hooks/useDevice.js';
-import { usePageStyle } from '../../hooks/useLayout.js';
+import { useLayout, usePageStyle } from '../../hooks/useLayout.js';
 import { useSnapshot } from '../../hooks/useSnapshot.js';
 import { space } from '../../styles/theme.js';
 import DeadlinesButton from '../deadlines/DeadlinesButton.js';
@@ -27,6 +27,7 @@ const Results = ({ query, clients, ...props }) => (
 
 const ClientList = ({ clients }) => {
   const { t } = useTranslation();
+  const { isPhone } = useLayout();
   const [query, setQuery] = useState('');
 
   return (
@@ -34,6 +35,7 @@ const ClientList = ({ clients }) => {
       <View style={[usePageStyle(true), styles.field]}>
         <SearchField
           label={t('search.field')}
+          placeholder={t(isPhone ? 'search.fieldShort' : 'search.field')}
           maxLength={MAX_QUERY_LENGTH}
           value={query}
           onChange={setQuery}

@@ -13,7 +13,6 @@ const DeadlinesButton = () => {
     <Button
       label={joinFacts(t('deadlines.title'), count && t('records.filings.overdueCount', { count }))}
       icon={count ? 'calendar-alert' : 'calendar-clock-outline'}
-      iconOnly="phone"
       variant={count ? 'headerPrimary' : 'header'}
       onPress={() => navigation.navigate('Deadlines')}
     />

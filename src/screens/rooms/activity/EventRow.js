@@ -62,7 +62,7 @@ const EventRow = ({ event, index }) => {
 const oneLine = StyleSheet.create({
   who: { flex: 9 },
   action: { flex: 7, rowGap: 2 },
-  document: { flex: 9 },
+  document: { flex: 11 },
   time: { width: 140 },
 });
 
