@@ -60,6 +60,16 @@ test('a forgotten password is reset from a link that opening does not use up', a
   await expect(page).toHaveURL(`${url}/app/clients`);
 });
 
+test('on plain HTTP the app says that it needs HTTPS', async ({ page, backend }) => {
+  const origin = 'http://muniment.test';
+  await page.route(`${origin}/**`, async (route) => {
+    const url = route.request().url().replace(origin, backend.url);
+    await route.fulfill({ response: await route.fetch({ url }) });
+  });
+  await page.goto(`${origin}/app/`);
+  await expect(page.getByRole('alert')).toContainText('needs HTTPS');
+});
+
 test('an administrator sees only Settings, and the next person starts at Clients', async ({
   page,
   firm,
@@ -68,6 +78,9 @@ test('an administrator sees only Settings, and the next person starts at Clients
   await signIn(await firm.addMember('Al Admin', 'admin'), 'clients');
   await expect(page.getByRole('tab')).toHaveText([/Settings/]);
   await expect(shown(page, 'Last sync')).toBeVisible();
+  const opened = page.context().waitForEvent('page');
+  await button(page, 'Open the portal').click();
+  await expect(await opened).toHaveURL(/\/admin/);
 
   await button(page, 'Sign out').click();
   await button(dialog(page), 'Sign out').click();

@@ -42,10 +42,10 @@ test('an uploaded PDF is read page by page, and zooms', async ({ page, firm, sig
   });
   await choose(page, 'Category', 'Minutes');
   await button(dialog(page), 'Upload').click();
-  await expect(button(page, /^Procès-verbal/)).toBeVisible();
-  await expect(shown(page, 'Waiting to sync')).toHaveCount(0);
+  await expect(button(page, /^Procès-verbal /)).toBeVisible();
+  await expect(shown(page, /Waiting to sync|Uploading/)).toHaveCount(0);
 
-  await button(page, /^Procès-verbal/).click();
+  await button(page, /^Procès-verbal /).click();
   await button(page, 'Page 1 of 3').click();
   await field(page, 'Page, from 1 to 3').fill('3');
   await page.keyboard.press('Enter');

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { text } from 'node:stream/consumers';
-import { AxeBuilder } from '@axe-core/playwright';
-import { button, dialog, expect, field, test } from '../support/browser.js';
+import { axeFaults, button, dialog, expect, field, test } from '../support/browser.js';
 import { createTestDesktop } from '../support/desktop.js';
 import { addAdministrator } from '../support/portal.js';
 
@@ -60,11 +59,7 @@ test('every page is accessible, in plain words, and fits a phone', async ({
       expect(overflowing, `${path} at ${width}`).toBe(0);
     }
     expect(await page.locator('body').innerText(), path).not.toMatch(RAW_VALUE);
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-    expect(
-      violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-      path,
-    ).toEqual([]);
+    expect(await axeFaults(page), path).toEqual([]);
   }
   expect(blocked).toEqual([]);
 });

@@ -33,6 +33,29 @@ test('acceptance 3: a transfer of 300 from a holder of 250 fails', async ({ page
   await expect(field(page, 'Number of shares')).toHaveValue('300');
 });
 
+test('a form names all that is missing, and asks before Back or a reload loses it', async ({
+  page,
+}) => {
+  await button(page, 'Back').click();
+  await button(page, /Alder Group/).click();
+  await page.getByRole('tab', { name: 'Share capital' }).click();
+  await button(page, 'Transfer').click();
+  await button(page, 'Save').click();
+  await expect(dialog(page).getByRole('alert')).toHaveText([/gives up/, /receives/, /required/]);
+
+  await field(page, 'Number of shares').fill('12');
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  const asked = page.waitForEvent('dialog').then((question) => question.dismiss());
+  await page.evaluate(() => location.reload());
+  await asked;
+  await expect(field(page, 'Number of shares')).toHaveValue('12');
+
+  await page.goBack();
+  await button(page, 'Discard').click();
+  await expect(button(page, /Alder Group/)).toBeVisible();
+});
+
 test('a transfer moves the cap table, and voiding it moves it back', async ({ page }) => {
   await fillTransfer(page, '100');
   await expect(row(page, 'Ann Archer')).toContainText('15.00%');

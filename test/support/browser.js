@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { codeIn } from '../../dev/mailCatcher.js';
 import { givePassword } from '../../dev/sample/people.js';
@@ -30,6 +31,18 @@ export const pickFiles = async (page, trigger, files) => {
   await chooser.setFiles(files);
 };
 
+/** What axe finds wrong with the page, of any impact or only of these `impacts`. */
+export const axeFaults = async (page, impacts) => {
+  // There are no frames, so axe needs no second page to gather their results in.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impacts?.includes(impact) ?? true)
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+};
+
 /** Goes through the sign-in screen that the page is on, reading the code from the mail. */
 export const enterCredentials = async (page, mail, { email, password }) => {
   await field(page, 'E-mail').fill(email);
@@ -41,13 +54,24 @@ export const enterCredentials = async (page, mail, { email, password }) => {
   await page.getByRole('tab', { name: 'Settings' }).waitFor();
 };
 
+// Storing the app's files is much of a short test's work, so it waits for a test that needs it.
+const holdOfflineCopy = () => {
+  const { serviceWorker } = navigator;
+  if (!serviceWorker) return;
+  const register = serviceWorker.register.bind(serviceWorker);
+  const { promise: released, resolve } = Promise.withResolvers();
+  window.releaseOfflineCopy = resolve;
+  serviceWorker.register = (url) => released.then(() => register(url));
+};
+
 /** Resolves once the browser holds the whole app, so that a reload works with no network. */
 export const appIsKeptOffline = (page) =>
   expect
     .poll(() =>
-      page.evaluate(async () =>
-        Boolean(navigator.serviceWorker.controller && (await caches.match('/app/'))),
-      ),
+      page.evaluate(async () => {
+        window.releaseOfflineCopy();
+        return Boolean(navigator.serviceWorker.controller && (await caches.match('/app/')));
+      }),
     )
     .toBe(true);
 
@@ -71,6 +95,7 @@ export const test = base.extend({
       'console',
       (message) => /^\w+_(failed|unexpected)/.test(message.text()) && errors.push(message.text()),
     );
+    await page.addInitScript(holdOfflineCopy);
     await provide(page);
     expect(errors).toEqual([]);
   },
