@@ -13,6 +13,7 @@ export const AUDITED_COLLECTIONS = {
   shareTransactions: 'Share ledger entry',
   filings: 'Filing',
   documents: 'Document',
+  minuteBookExports: 'PDF copy of a minute book',
   workflowSteps: 'Review or approval',
   workflows: 'Workflow',
   rooms: 'Data room',
@@ -73,6 +74,7 @@ const CODED = ['category', 'decision', 'holderType', 'kind', 'level', 'role', 's
 const FORMATS = {
   ...Object.fromEntries(CODED.map((field) => [field, labelOf])),
   jurisdiction: jurisdictionName,
+  asOf: formatDate,
   fiscalYearEnd: formatMonthDay,
   timeZone: timeZoneName,
   collection: (collection) => AUDITED_COLLECTIONS[collection] ?? labelOf(collection),
