@@ -10,6 +10,9 @@ const FORBIDDEN = {
   web: /^\/?(dev|test|backend|src\/adapters\/native)\//,
 };
 
+// Hermes ships no compiler for Linux on Arm.
+const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
+
 const sourcesIn = async (folder) => {
   const maps = (await readdir(folder)).filter((file) => file.endsWith('.map'));
   const texts = await Promise.all(maps.map((file) => readFile(path.join(folder, file), 'utf8')));
@@ -23,7 +26,7 @@ try {
     '--platform',
     'all',
     '--source-maps',
-    '--no-bytecode',
+    ...(hasHermesCompiler ? [] : ['--no-bytecode']),
     '--output-dir',
     output,
   ]);

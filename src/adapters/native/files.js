@@ -22,9 +22,11 @@ export const prepareFolder = async (folder) => {
   return absolutePath(folder);
 };
 
-const remove = async (path) => {
-  if (await exists(absolutePath(path))) await unlink(absolutePath(path));
-};
+// The library fails on a missing path. Looking afterwards lets two removals of one path both succeed.
+const remove = (path) =>
+  unlink(absolutePath(path)).catch(async (error) => {
+    if (await exists(absolutePath(path))) throw error;
+  });
 
 /** The absolute path, with its folder made and nothing in the way: iOS will not overwrite. */
 export const preparePath = async (path) => {
