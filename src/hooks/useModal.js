@@ -11,3 +11,6 @@ export const useModal = () => {
 
 /** The screen's own `open`, for a row that a sync may move or remove while its form is in use. */
 export const useScreenModal = () => use(ScreenModalContext);
+
+/** iOS ignores a dialog that opens or closes while another is still closing. */
+export const afterDialogCloses = (action) => setTimeout(() => action(), 100);

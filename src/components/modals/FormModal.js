@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
-import { useModal } from '../../hooks/useModal.js';
+import { afterDialogCloses, useModal } from '../../hooks/useModal.js';
 import { useSubmit } from '../../hooks/useSubmit.js';
 import { useToast } from '../../hooks/useToast.js';
 import Button from '../basics/Button.js';
@@ -26,7 +26,7 @@ const FormModal = ({ title, form, submitLabel, doneMessage, onSubmit, onClose, c
       message: t('common.leaveForm.message'),
       cancelLabel: t('common.leaveForm.stay'),
       confirmLabel: t('common.discard'),
-      onConfirm,
+      onConfirm: () => afterDialogCloses(onConfirm),
     });
   const leave = () => (isDirty ? askFirst(onClose) : onClose());
   useLeaveGuard(isDirty && !busy, askFirst);

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout.js';
+import { afterDialogCloses } from '../../hooks/useModal.js';
 import common from '../../styles/common.js';
 import { colors } from '../../styles/theme.js';
 import Button from '../basics/Button.js';
@@ -18,8 +19,7 @@ const MenuButton = ({ title, label, items, variant = 'plain' }) => {
 
   const choose = (item) => {
     setOpen(false);
-    // iOS cannot present the next modal or picker in the frame that dismisses this one.
-    requestAnimationFrame(() => item.onPress());
+    afterDialogCloses(item.onPress);
   };
 
   return (
