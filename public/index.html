@@ -43,7 +43,7 @@
   </head>
   <body>
     <div id="root">
-      <main id="launch">%WEB_TITLE%<noscript>needs JavaScript</noscript></main>
+      <main id="launch">Muniment<noscript>needs JavaScript</noscript></main>
     </div>
   </body>
 </html>

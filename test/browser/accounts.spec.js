@@ -60,13 +60,17 @@ test('a forgotten password is reset from a link that opening does not use up', a
   await expect(page).toHaveURL(`${url}/app/clients`);
 });
 
-test('on plain HTTP the app says that it needs HTTPS', async ({ page, backend }) => {
+test('the page names the app while it loads, and on plain HTTP asks for HTTPS', async ({
+  page,
+  backend,
+}) => {
   const origin = 'http://muniment.test';
   await page.route(`${origin}/**`, async (route) => {
     const url = route.request().url().replace(origin, backend.url);
     await route.fulfill({ response: await route.fetch({ url }) });
   });
-  await page.goto(`${origin}/app/`);
+  const response = await page.goto(`${origin}/app/`);
+  expect(await response.text()).toContain('<main id="launch">Muniment');
   await expect(page.getByRole('alert')).toContainText('needs HTTPS');
 });
 

@@ -32,7 +32,9 @@ test('acceptance 12: a 60 MB PDF is rejected on the device', async ({
 });
 
 test('an uploaded PDF is read page by page, and zooms', async ({ page, firm, signIn }) => {
-  const buffer = await makePdf('First page.', 'Second page.', 'Third page.');
+  const pdf = await PDFDocument.load(await makePdf('First page.', 'Second page.', 'Third page.'));
+  pdf.getPage(2).setWidth(900);
+  const buffer = Buffer.from(await pdf.save());
   await signIn(firm.attorney, `clients/${firm.client.id}/${entity.id}`);
   await button(page, 'Upload').click();
   await pickFiles(page, button(page, 'Choose a file'), {
@@ -50,6 +52,10 @@ test('an uploaded PDF is read page by page, and zooms', async ({ page, firm, sig
   await field(page, 'Page, from 1 to 3').fill('3');
   await page.keyboard.press('Enter');
   await expect(shown(page, 'Third page.')).toBeInViewport();
+  const cutOff = await page
+    .getByRole('document', { name: 'Procès-verbal' })
+    .evaluate((view) => view.scrollWidth - view.clientWidth);
+  expect(cutOff, 'a wider page fits too').toBe(0);
 
   const width = async () => (await shown(page, 'Third page.').boundingBox())?.width;
   const before = await width();

@@ -1,5 +1,13 @@
 import { acknowledgeDecisions, connectDesktop } from '../../dev/desktop/standIn.js';
-import { test as base, button, expect, field, shown, tab } from '../support/browser.js';
+import {
+  test as base,
+  appIsKeptOffline,
+  button,
+  expect,
+  field,
+  shown,
+  tab,
+} from '../support/browser.js';
 import { createTestDesktop } from '../support/desktop.js';
 import { processed } from '../support/files.js';
 
@@ -71,11 +79,12 @@ test('acceptance 6: Reject with no comment leaves submit disabled', async ({
   await field(page, 'Comment').fill('The price is wrong.');
   await expect(submit(page)).toBeEnabled();
 
-  await page.reload();
-  await expect(field(page, 'Comment')).toHaveValue('The price is wrong.');
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  const task = page.url();
+  await tab(page, 'Settings').click();
   await button(page, 'Sign out').click();
   await expect(shown(page, 'has not been posted')).toBeVisible();
+  await page.goto(task);
+  await expect(field(page, 'Comment')).toHaveValue('The price is wrong.');
 });
 
 test('acceptance 7: an offline approval is returned after reconnecting', async ({
@@ -89,6 +98,7 @@ test('acceptance 7: an offline approval is returned after reconnecting', async (
   await signIn(firm.attorney, 'settings');
   await expect(tab(page, 'Tasks: 2')).toBeVisible();
   await isCached(page, '.pdf', 2);
+  await appIsKeptOffline(page);
   await goOffline(page);
 
   await tab(page, 'Tasks').click();
