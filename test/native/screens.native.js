@@ -79,3 +79,20 @@ test('zooming a PDF keeps the page that was scrolled to, and scrolling reloads n
   await app.press('Zoom in');
   expect(pdf.props).toMatchObject({ page: 4, scale: 1.25 });
 });
+
+test('discarding a form closes its two dialogs one at a time, as iOS needs', async () => {
+  const { screen, follow, press, fireEvent, waitFor } = await launchSignedIn();
+  const dialogCount = () => screen.UNSAFE_root.findAllByType('Modal').length;
+  follow(`clients/${client.id}`);
+  await press('New entity');
+  fireEvent.changeText(await screen.findByLabelText('Legal name'), 'Half typed');
+  await screen.findByDisplayValue('Half typed');
+  await press('Cancel');
+  // Unlike a tablet's Modal, Jest's passes on the covered form's aria-hidden.
+  const discard = await screen.findByText('Discard', { includeHiddenElements: true });
+  expect(dialogCount()).toBe(2);
+
+  await fireEvent.press(discard);
+  expect(dialogCount()).toBeGreaterThan(0);
+  await waitFor(() => expect(dialogCount()).toBe(0));
+});
