@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { drawChart } from '../../../domain/diagram/drawing/chart.js';
 import { interestIn } from '../../../domain/ownership/interest.js';
 import Notice from '../../components/basics/Notice.js';
@@ -13,7 +13,7 @@ import DetailsPanel from './panel/DetailsPanel.js';
 
 const DiagramWorkspace = ({ diagram, ownership, filings, toolbar }) => {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
   const [tappedId, setTappedId] = useState();
   const { rootId, direction, boxes, edges, notice } = diagram;
   const selectedId = boxes.some(({ id }) => id === tappedId) ? tappedId : undefined;
@@ -30,7 +30,8 @@ const DiagramWorkspace = ({ diagram, ownership, filings, toolbar }) => {
     [diagram, selectedId, interest],
   );
 
-  return (
+  const hasDetails = isWide || direction === 'owners' || Boolean(selectedId);
+  const workspace = (
     <View style={[styles.workspace, isWide && styles.sideBySide]}>
       <View style={[common.fill, styles.chart]}>
         {toolbar}
@@ -38,7 +39,7 @@ const DiagramWorkspace = ({ diagram, ownership, filings, toolbar }) => {
         {edges.length === 0 && <Notice message={t(`diagram.alone.${direction}`)} />}
         <DiagramCanvas diagram={diagram} marks={marks} onSelect={setTappedId} />
       </View>
-      {(isWide || direction === 'owners' || Boolean(selectedId)) && (
+      {hasDetails && (
         <DetailsPanel
           party={ownership.parties.get(selectedId ?? rootId)}
           diagram={diagram}
@@ -50,10 +51,19 @@ const DiagramWorkspace = ({ diagram, ownership, filings, toolbar }) => {
       )}
     </View>
   );
+  // A short screen has no room for both the chart and its details, so there they scroll.
+  return isShort ? (
+    <ScrollView contentContainerStyle={hasDetails ? styles.tall : common.fill}>
+      {workspace}
+    </ScrollView>
+  ) : (
+    workspace
+  );
 };
 
 const styles = StyleSheet.create({
   workspace: { flex: 1, backgroundColor: colors.page },
+  tall: { height: 760 },
   sideBySide: { flexDirection: 'row' },
   chart: { gap: space.md, padding: space.lg },
 });
