@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
+import { useLeaveGuard } from '../../hooks/forms/useLeaveGuard.js';
 import { afterDialogCloses, useModal } from '../../hooks/useModal.js';
-import { useSubmit } from '../../hooks/useSubmit.js';
+import { useSubmit } from '../../hooks/forms/useSubmit.js';
 import { useToast } from '../../hooks/useToast.js';
 import Button from '../basics/Button.js';
 import Form from '../forms/Form.js';

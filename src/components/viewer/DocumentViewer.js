@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { previewTypeOf } from '../../../domain/uploads.js';
 import { useDevice } from '../../hooks/useDevice.js';
-import { useOpenFile } from '../../hooks/useOpenFile.js';
-import { useShareOriginal } from '../../hooks/useShareOriginal.js';
+import { useOpenFile } from '../../hooks/documents/useOpenFile.js';
+import { useShareOriginal } from '../../hooks/documents/useShareOriginal.js';
 import { viewableFile } from '../../store/records/documentFiles.js';
 import EmptyState from '../layout/EmptyState.js';
 import FileViewer from './FileViewer.js';

@@ -4,7 +4,7 @@ import Button from '../../components/basics/Button.js';
 import Notice from '../../components/basics/Notice.js';
 import Form from '../../components/forms/Form.js';
 import { useDeviceState } from '../../hooks/useDevice.js';
-import { useSubmit } from '../../hooks/useSubmit.js';
+import { useSubmit } from '../../hooks/forms/useSubmit.js';
 import AccountFrame from './AccountFrame.js';
 
 /** One step of getting in: its fields, its main button and a quieter way out. */

@@ -9,7 +9,7 @@ import DateField from '../../components/forms/DateField.js';
 import Form from '../../components/forms/Form.js';
 import Dialog from '../../components/modals/Dialog.js';
 import { useDeviceState } from '../../hooks/useDevice.js';
-import { useSubmit } from '../../hooks/useSubmit.js';
+import { useSubmit } from '../../hooks/forms/useSubmit.js';
 import { useToday } from '../../hooks/useToday.js';
 import { changeText } from '../../locales/fieldText.js';
 import { formatBytes } from '../../locales/format.js';

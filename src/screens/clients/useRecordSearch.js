@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { haystackOf, holdsTerms, termsOf } from '../../../domain/search/terms.js';
 import { matcherFor } from '../../../domain/text.js';
 import { useCachedSnapshots } from '../../hooks/useCachedSnapshots.js';
-import { useSearch } from '../../hooks/useSearch.js';
+import { useSearch } from '../../hooks/documents/useSearch.js';
 import { useToday } from '../../hooks/useToday.js';
 import { memoize } from '../../store/memoize.js';
 import { cachedHitFinder } from '../../store/records/cachedHits.js';

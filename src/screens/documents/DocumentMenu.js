@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import RecordMenu from '../../components/modals/RecordMenu.js';
 import { useDevice } from '../../hooks/useDevice.js';
 import { useScreenModal } from '../../hooks/useModal.js';
-import { useShareOriginal } from '../../hooks/useShareOriginal.js';
+import { useShareOriginal } from '../../hooks/documents/useShareOriginal.js';
 import { uploadVersion } from '../../services/records/recordCommands.js';
 import DocumentModal from './DocumentModal.js';
 import NewVersionModal from './NewVersionModal.js';

@@ -7,7 +7,7 @@ import FileField from '../../components/forms/FileField.js';
 import TextField from '../../components/forms/TextField.js';
 import FormModal from '../../components/modals/FormModal.js';
 import { useDevice } from '../../hooks/useDevice.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useRecordForm } from '../../hooks/forms/useRecordForm.js';
 import { useToday } from '../../hooks/useToday.js';
 import { uploadDocument } from '../../services/records/recordCommands.js';
 

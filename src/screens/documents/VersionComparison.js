@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Icon from '../../components/basics/Icon.js';
 import Select from '../../components/forms/Select.js';
 import Redline from '../../components/redline/Redline.js';
-import { useComparison } from '../../hooks/useComparison.js';
+import { useComparison } from '../../hooks/documents/useComparison.js';
 import { versionOptions } from './versionOptions.js';
 
 /** The redline at `path`, between two of `versions`, with a choice of each. `from` is the earlier. */

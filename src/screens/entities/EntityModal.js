@@ -7,7 +7,7 @@ import DateField from '../../components/forms/DateField.js';
 import TextField from '../../components/forms/TextField.js';
 import TypedField from '../../components/forms/TypedField.js';
 import FormModal from '../../components/modals/FormModal.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useRecordForm } from '../../hooks/forms/useRecordForm.js';
 import { fieldOptions } from '../../locales/fieldText.js';
 import { formatMonthDay } from '../../locales/format.js';
 

@@ -4,7 +4,7 @@ import ChoiceField from '../../components/forms/ChoiceField.js';
 import DateField from '../../components/forms/DateField.js';
 import TextField from '../../components/forms/TextField.js';
 import FormModal from '../../components/modals/FormModal.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useRecordForm } from '../../hooks/forms/useRecordForm.js';
 import { useToday } from '../../hooks/useToday.js';
 
 const OfficerModal = (props) => {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import TextField from '../../components/forms/TextField.js';
 import FormModal from '../../components/modals/FormModal.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useRecordForm } from '../../hooks/forms/useRecordForm.js';
 
 const HolderModal = (props) => {
   const { t } = useTranslation();

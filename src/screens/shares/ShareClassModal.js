@@ -5,7 +5,7 @@ import CountField from '../../components/forms/CountField.js';
 import DateField from '../../components/forms/DateField.js';
 import TextField from '../../components/forms/TextField.js';
 import FormModal from '../../components/modals/FormModal.js';
-import { useRecordForm } from '../../hooks/useRecordForm.js';
+import { useRecordForm } from '../../hooks/forms/useRecordForm.js';
 import { useToday } from '../../hooks/useToday.js';
 
 const BLANK = { name: '', votingRights: true, votesPerShare: 1, rightsSummary: '' };

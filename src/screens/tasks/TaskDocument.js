@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Segmented from '../../components/basics/Segmented.js';
 import Redline from '../../components/redline/Redline.js';
 import DocumentViewer from '../../components/viewer/DocumentViewer.js';
-import { useComparison } from '../../hooks/useComparison.js';
+import { useComparison } from '../../hooks/documents/useComparison.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { redlineFile } from '../../store/tasks/taskSnapshots.js';
 import common from '../../styles/common.js';

@@ -80,7 +80,7 @@ export const updateRecord = async (device, collection, record, input) => {
 };
 
 /** Throws if the device's copy already shows a reason why the server would refuse. */
-export const checkDeletable = (device, collection, record) => {
+const checkDeletable = (device, collection, record) => {
   const state = device.store.getState();
   const related = record.entityId
     ? selectSnapshot(state, 'minuteBook', record.entityId)

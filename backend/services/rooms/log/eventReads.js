@@ -1,7 +1,7 @@
 import { isInFirm } from '../../../../domain/rooms/access.js';
 import { allRows, firstRow } from '../../../config/database.js';
 
-export const EVENTS_PER_PAGE = 100;
+const EVENTS_PER_PAGE = 100;
 const EXPORT_BATCH = 500;
 
 // Each filter has an index that ends in `sequence`, so a page costs the same in a log of any length.

@@ -12,7 +12,7 @@ import DocumentHit from '../../../components/search/DocumentHit.js';
 import SearchResults from '../../../components/search/SearchResults.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useScreenModal } from '../../../hooks/useModal.js';
-import { useSearch } from '../../../hooks/useSearch.js';
+import { useSearch } from '../../../hooks/documents/useSearch.js';
 import { space } from '../../../styles/theme.js';
 import { numbered } from '../roomText.js';
 import { useRoomActions } from '../useRoomActions.js';

@@ -5,7 +5,7 @@ import EmptyState from '../../../components/layout/EmptyState.js';
 import FileViewer from '../../../components/viewer/FileViewer.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useDevice, useDeviceState } from '../../../hooks/useDevice.js';
-import { useOpenFile } from '../../../hooks/useOpenFile.js';
+import { useOpenFile } from '../../../hooks/documents/useOpenFile.js';
 import { useRetryWhile } from '../../../hooks/useRetryWhile.js';
 import { downloadOriginal, openRoomFile } from '../../../services/rooms/roomFiles.js';
 

@@ -1,6 +1,6 @@
-import { originalFile } from '../store/records/documentFiles.js';
-import { useAction } from './useAction.js';
-import { useDevice } from './useDevice.js';
+import { originalFile } from '../../store/records/documentFiles.js';
+import { useAction } from '../useAction.js';
+import { useDevice } from '../useDevice.js';
 
 /** Hands a minute-book document's original file to another app. */
 export const useShareOriginal = (document, version) => {

@@ -1,8 +1,8 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { fieldLabel, fieldOptions } from '../locales/fieldText.js';
-import { createRecord, updateRecord } from '../services/records/recordCommands.js';
-import { useDevice } from './useDevice.js';
+import { fieldLabel, fieldOptions } from '../../locales/fieldText.js';
+import { createRecord, updateRecord } from '../../services/records/recordCommands.js';
+import { useDevice } from '../useDevice.js';
 
 /**
  * The form of a record: of `record` to edit it, or of a new one in `scope` that starts as `blank`.

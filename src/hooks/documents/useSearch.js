@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { groupBy } from '../../domain/lists.js';
-import { FIRST_HITS, FURTHER_HITS, groupOf, SEARCH_GROUPS } from '../../domain/search/groups.js';
-import { termsOf } from '../../domain/search/terms.js';
-import { useDevice, useDeviceState } from './useDevice.js';
+import { groupBy } from '../../../domain/lists.js';
+import { FIRST_HITS, FURTHER_HITS, groupOf, SEARCH_GROUPS } from '../../../domain/search/groups.js';
+import { termsOf } from '../../../domain/search/terms.js';
+import { useDevice, useDeviceState } from '../useDevice.js';
 
 const TYPING_PAUSE_MS = 200;
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useDevice } from './useDevice.js';
-import { useRetryWhile } from './useRetryWhile.js';
+import { useDevice } from '../useDevice.js';
+import { useRetryWhile } from '../useRetryWhile.js';
 
 const load = async ({ session, fileCache, adapters }, path, name) => {
   if (!name) return (await session.call({ path })).body;

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useDevice } from './useDevice.js';
+import { useDevice } from '../useDevice.js';
 
 /** While `isGuarded`, going back calls `ask(proceed)` instead, and a browser asks before a reload. */
 export const useLeaveGuard = (isGuarded, ask) => {

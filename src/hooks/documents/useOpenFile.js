@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { SCRATCH_FOLDER } from '../services/sync/folders.js';
-import { useDevice } from './useDevice.js';
+import { SCRATCH_FOLDER } from '../../services/sync/folders.js';
+import { useDevice } from '../useDevice.js';
 
 /**
  * Opens a file for viewing, again whenever `key` changes. `obtain(onProgress)` resolves to its path

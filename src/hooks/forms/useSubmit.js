@@ -1,4 +1,4 @@
-import { useAction, useErrorText } from './useAction.js';
+import { useAction, useErrorText } from '../useAction.js';
 
 /** Returns `[submit, busy]`. A Refusal from `save` lands beside its fields, or above the form. */
 export const useSubmit = (form, save) => {
