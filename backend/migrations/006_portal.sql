@@ -3,6 +3,8 @@ CREATE EXTENSION IF NOT EXISTS unaccent;
 ALTER TABLE users ADD COLUMN mobile text CHECK (mobile ~ '^\+[1-9][0-9]{6,14}$');
 
 -- Each filter of the audit trail reads its page straight from one of these.
+CREATE INDEX ON clients (firm_id, name COLLATE "und-x-icu", id);
+
 CREATE INDEX ON audit_events (firm_id, at, id);
 CREATE INDEX ON audit_events (firm_id, collection, at, id);
 CREATE INDEX ON audit_events (firm_id, action, at, id);

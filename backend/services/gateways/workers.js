@@ -4,30 +4,30 @@ import { Refusal } from '../../../domain/refusal.js';
 import { loggable } from '../../config/logger.js';
 
 // Workers yield to the request thread, so that reads stay quick while they are busy.
-const createPool = () =>
+const createPool = ({ maxThreads = Math.max(2, availableParallelism() - 1), ...limits } = {}) =>
   new Piscina({
     minThreads: 0,
-    maxThreads: Math.max(2, availableParallelism() - 1),
+    maxThreads,
     idleTimeout: 60_000,
     // Otherwise an idle worker is frozen, and what one task left running fails the next.
     atomics: 'disabled',
     niceIncrement: 15,
-    resourceLimits: { maxOldGenerationSizeMb: 2048 },
+    resourceLimits: { maxOldGenerationSizeMb: 2048, ...limits },
   });
 
 /** Separate pools, so that a long document never holds up a sign-in, nor a background job a reader. */
 export const createWorkers = (logger) => {
   // A worker can fail after its task has ended. Unheard, that would end the process.
   const report = (error) => logger.error('An idle worker failed', loggable(error));
-  const passwords = createPool().on('error', report);
-  const documents = createPool().on('error', report);
-  const background = createPool().on('error', report);
-  return {
-    passwords,
-    documents,
-    background,
-    close: () => Promise.all([passwords, documents, background].map((pool) => pool.destroy())),
+  const pools = {
+    passwords: createPool(),
+    documents: createPool(),
+    background: createPool(),
+    // One thread that collects often frees each 50 MB scan before it reads the next.
+    pdfText: createPool({ maxThreads: 1, maxYoungGenerationSizeMb: 2 }),
   };
+  const all = Object.values(pools).map((pool) => pool.on('error', report));
+  return { ...pools, close: () => Promise.all(all.map((pool) => pool.destroy())) };
 };
 
 export const tooBusy = () =>

@@ -14,7 +14,7 @@ export const matchesSearch = (...columns) =>
   `($2::text[] IS NULL
     OR unaccent(concat_ws(' ', ${columns})) ILIKE ALL (ARRAY(SELECT unaccent(unnest($2)))))`;
 
-export const alphabetical = (column) => `lower(unaccent(${column}))`;
+export const alphabetical = (column) => `${column} COLLATE "und-x-icu"`;
 
 /**
  * The page of a table that `{q, page}` asks for. In `select`, $1 is the firm, $2 is for

@@ -18,10 +18,16 @@ const widthToFit = async (pdf) => {
   return widths.findLast((width) => width <= usual * 2) * PIXELS_PER_POINT;
 };
 
-const fit = ({ viewer, pageWidth }, zoom) => {
-  const room = viewer.container.clientWidth - MARGINS;
-  if (room > 0) viewer.currentScale = Math.min(room / pageWidth, LARGEST_FIT) * zoom;
+const scaleToFit = ({ clientWidth }, pageWidth) =>
+  Math.min((clientWidth - MARGINS) / pageWidth, LARGEST_FIT);
+
+// A viewer behind another screen has no width, and keeps the scale that it had.
+const setScale = (viewer, scale) => {
+  if (scale > 0) viewer.currentScale = scale;
 };
+
+const fit = ({ viewer, pageWidth }, zoom) =>
+  setScale(viewer, scaleToFit(viewer.container, pageWidth) * zoom);
 
 const PdfView = ({ uri, label, password, zoom, jump, onLoad, onPageChange, onError }) => {
   const container = useRef(null);
@@ -47,7 +53,12 @@ const PdfView = ({ uri, label, password, zoom, jump, onLoad, onPageChange, onErr
       const pdf = await task.promise;
       const pageWidth = await widthToFit(pdf);
       if (closed) return;
-      opening.eventBus.on('pagesinit', () => setShown({ viewer: opening, pageWidth }));
+      // Measured before there are pages, so that hundreds of them are laid out only once.
+      const scale = scaleToFit(opening.container, pageWidth);
+      opening.eventBus.on('pagesinit', () => {
+        setScale(opening, scale);
+        setShown({ viewer: opening, pageWidth });
+      });
       opening.eventBus.on('pagechanging', ({ pageNumber }) => turned(pageNumber));
       opening.setDocument(pdf);
       loaded(pdf.numPages);

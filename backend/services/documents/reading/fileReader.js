@@ -25,7 +25,8 @@ export const readStoredFile = async (
   const { signal } = cancel;
   const deadline = setTimeout(() => cancel.abort(), limit);
   stopping.addEventListener('abort', () => cancel.abort(), { signal });
-  const inWorker = (name, task) => workers.background.run(task, { filename, name, signal });
+  const pool = isOfficeFile(mimeType) ? workers.background : workers.pdfText;
+  const inWorker = (name, task) => pool.run(task, { filename, name, signal });
 
   const convert = async (source) => {
     const names = await inWorker('writeCopies', { source, extension, folder });
