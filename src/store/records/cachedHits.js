@@ -41,17 +41,15 @@ const hitsInStructure = (structure, today) => {
 };
 
 const hitsInBook = ({ entities, officers, documents }) =>
-  entities
-    .map(placeOf)
-    .flatMap((place) => [
-      ...officers.map((officer) => ({
-        ...officer,
-        ...place,
-        kind: 'person',
-        title: officer.personName,
-      })),
-      ...documents.map((document) => ({ ...document, ...place, kind: 'document' })),
-    ]);
+  entities.map(placeOf).flatMap((place) => [
+    ...officers.map((officer) => ({
+      ...officer,
+      ...place,
+      kind: 'person',
+      title: officer.personName,
+    })),
+    ...documents.map((document) => ({ ...document, ...place, kind: 'document' })),
+  ]);
 
 const haystackOfHit = memoize((hit) => haystackOf(hit.title));
 
