@@ -4,14 +4,13 @@ import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 
 /** A real SMTP server on loopback that keeps what it gets in `inbox`, newest first. */
-export const startMailCatcher = async ({ port = 0, onMail } = {}) => {
+export const startMailCatcher = async ({ port = 0 } = {}) => {
   const inbox = [];
   const arrivals = new EventEmitter();
 
   const keep = async (stream, { envelope }) => {
     const { subject, text } = await PostalMime.parse(await buffer(stream));
     inbox.unshift({ to: envelope.rcptTo.map(({ address }) => address).join(', '), subject, text });
-    onMail?.(inbox[0]);
     arrivals.emit('mail', inbox[0]);
   };
 

@@ -44,9 +44,10 @@ const startBundler = async (apiUrl) => {
 const databaseUrl = DATABASE_URL ?? (await ownDatabaseUrl());
 await ensureDatabase(databaseUrl).catch(exitWithAdvice);
 
-const mail = await startMailCatcher({
-  onMail: (message) => console.log(`Mail to ${message.to}: ${codeIn(message) ?? linkIn(message)}`),
-});
+const mail = await startMailCatcher();
+mail.arrivals.on('mail', (message) =>
+  console.log(`Mail to ${message.to}: ${codeIn(message) ?? linkIn(message)}`),
+);
 const settings = readSettings({
   PUBLIC_URL: `http://localhost:${PORT}`,
   FILES_DIR: path.join(DATA_DIR, 'files'),

@@ -9,3 +9,6 @@ export const groupBy = (items, keyOf) => {
   }
   return groups;
 };
+
+export const definedEntries = (values) =>
+  Object.entries(values ?? {}).filter(([, value]) => value !== undefined);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { definedEntries } from '../lists.js';
 import { invalid } from '../refusal.js';
 import { id, parse } from '../validation.js';
 import { COLLECTIONS } from './collections.js';
@@ -26,8 +27,7 @@ const SCHEMAS = Object.fromEntries(
   ]),
 );
 
-const defined = (values) =>
-  Object.fromEntries(Object.entries(values ?? {}).filter(([, value]) => value !== undefined));
+const defined = (values) => Object.fromEntries(definedEntries(values));
 
 /** A whole, valid record from what a form or a request gave. Throws a Refusal otherwise. */
 export const newRecord = (collection, input) => {

@@ -28,21 +28,18 @@ export const formatTime = (moment) => {
   return time.toFormat(t(time.hour < 12 ? 'common.format.morning' : 'common.format.afternoon'));
 };
 
+const withDay = (moment, day = formatShortDate(local(moment).toISODate())) =>
+  t('common.format.moment', { day, time: formatTime(moment) });
+
 /** "Today, 9:42 a.m." */
 export const formatMoment = (moment) => {
   const named = ['common.today', 'common.yesterday'][daysAgo(moment)];
-  const day = named ? t(named) : formatShortDate(local(moment).toISODate());
-  return t('common.format.moment', { day, time: formatTime(moment) });
+  return withDay(moment, named && t(named));
 };
 
 /** The time alone if it is today's, and otherwise with its date. */
 export const formatRecent = (moment) =>
-  daysAgo(moment) === 0
-    ? formatTime(moment)
-    : t('common.format.moment', {
-        day: formatShortDate(local(moment).toISODate()),
-        time: formatTime(moment),
-      });
+  daysAgo(moment) === 0 ? formatTime(moment) : withDay(moment);
 
 const counts = new Intl.NumberFormat('en', { maximumFractionDigits: 1 });
 

@@ -1,14 +1,13 @@
+import { definedEntries } from '../../domain/lists.js';
 import { Refusal } from '../../domain/refusal.js';
 import { isDiskFull, Setback } from './failures.js';
 
 export const TIMEOUT_MS = 20_000;
 const SLOW_MS = 800;
 
-const withoutUndefined = (body) => Object.entries(body).filter(([, value]) => value !== undefined);
-
 const formFields = (body) =>
   Object.fromEntries(
-    withoutUndefined(body).map(([name, value]) => [
+    definedEntries(body).map(([name, value]) => [
       name,
       typeof value === 'string' ? value : JSON.stringify(value),
     ]),
